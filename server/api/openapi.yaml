@@ -1,0 +1,641 @@
+openapi: 3.0.3
+info:
+  title: Rosini API
+  version: 1.0.0
+  description: |
+    The contract between the Rosini app and its server.
+
+    A list is `{items, next_cursor}`. A refusal is `{code, message, fields?}`, with `message` in the
+    `Accept-Language` (Latvian by default).
+
+    The server enforces each operation's `security` and these extensions:
+
+    | Extension | Meaning | Default |
+    |---|---|---|
+    | `x-cacheable` | The response is public and has an ETag | `no-store` |
+    | `x-rate-limit` | Requests a minute, per user or else per address | The general limit only |
+    | `x-max-body-bytes` | Size limit of the request body | 131072 |
+    | `x-timeout-seconds` | Time limit of the request | 12 |
+
+    Operations tagged `browser` serve web pages, redirects or WebSockets, and have no generated handler.
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Report whether the server reaches its database
+      tags: [platform]
+      responses:
+        '200':
+          description: The server is ready.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: { type: string, example: ok }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /config:
+    get:
+      operationId: getConfig
+      summary: Describe what this server offers
+      tags: [platform]
+      x-cacheable: true
+      responses:
+        '200':
+          description: The public configuration.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublicConfig' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /identity/sessions:
+    post:
+      operationId: createIdentitySession
+      summary: Start an identification
+      tags: [identity]
+      x-rate-limit: 300
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [method, code_challenge, return_url]
+              properties:
+                method: { $ref: '#/components/schemas/IdentificationMethod' }
+                code_challenge:
+                  type: string
+                  description: The PKCE S256 challenge.
+                  pattern: '^[A-Za-z0-9_-]{43}$'
+                return_url: { type: string, maxLength: 500, example: 'rosini://identity' }
+      responses:
+        '201':
+          description: The identity session. Open `provider_url` in an in-app browser.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IdentitySession' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /identity/callback/{method}:
+    parameters:
+      - name: method
+        in: path
+        required: true
+        schema: { $ref: '#/components/schemas/IdentificationMethod' }
+    get:
+      operationId: receiveIdentityCallbackQuery
+      summary: Receive a provider's response as a query string
+      tags: [browser]
+      responses:
+        '303':
+          description: Redirects to `return_url` with `authorization_code`, or with `error` set to `cancelled`, `failed` or `session_expired`.
+        '400':
+          description: The response belongs to no identity session.
+    post:
+      operationId: receiveIdentityCallbackForm
+      summary: Receive a provider's response as a form
+      tags: [browser]
+      responses:
+        '303':
+          description: As for GET.
+        '400':
+          description: The response belongs to no identity session.
+
+  /identity/sessions/{id}/token:
+    post:
+      operationId: exchangeAuthorizationCode
+      summary: Exchange the authorization code for a token, once
+      description: Refuses with 403 `session_expired` or `identification_failed`.
+      tags: [identity]
+      x-rate-limit: 300
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [authorization_code, code_verifier]
+              properties:
+                authorization_code: { type: string, maxLength: 100 }
+                code_verifier: { type: string, pattern: '^[A-Za-z0-9._~-]{43,128}$' }
+      responses:
+        '200':
+          description: The bearer token and its user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TokenGrant' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /session:
+    delete:
+      operationId: deleteSession
+      summary: Sign out
+      tags: [identity]
+      security: [bearerAuth: []]
+      responses:
+        '204':
+          description: The token is revoked.
+        default: { $ref: '#/components/responses/Refused' }
+
+  /municipalities:
+    get:
+      operationId: listMunicipalities
+      summary: List all municipalities
+      tags: [initiatives]
+      x-cacheable: true
+      responses:
+        '200':
+          description: The municipalities, state cities first, on one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, next_cursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Municipality' }
+                  next_cursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /initiatives:
+    get:
+      operationId: listInitiatives
+      summary: List and search published initiatives
+      tags: [initiatives]
+      x-cacheable: true
+      parameters:
+        - name: status
+          in: query
+          description: '`collecting`, the default, is all that can be signed now, `threshold_reached` included.'
+          schema:
+            type: string
+            enum: [collecting, threshold_reached, submitted, accepted, declined, expired, all]
+        - name: target_type
+          in: query
+          schema: { $ref: '#/components/schemas/TargetType' }
+        - name: municipality_id
+          in: query
+          schema: { type: integer, format: int32 }
+        - name: topic
+          in: query
+          schema: { $ref: '#/components/schemas/Topic' }
+        - name: search
+          in: query
+          description: Words that must all occur. Letter case, diacritics and endings are ignored.
+          schema: { type: string, maxLength: 120 }
+        - name: sort
+          in: query
+          description: '`trending`, the default, is by the signatures of the last 7 days.'
+          schema:
+            type: string
+            enum: [trending, newest, most_signed, closing_soon]
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of initiatives.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InitiativePage' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /initiatives/{id}:
+    get:
+      operationId: getInitiative
+      summary: Read a published initiative
+      tags: [initiatives]
+      x-cacheable: true
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The initiative.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InitiativeDetail' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /initiatives/{id}/follows:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: followInitiative
+      summary: Follow an initiative (idempotent)
+      tags: [initiatives]
+      security: [bearerAuth: []]
+      x-rate-limit: 120
+      responses:
+        '204':
+          description: The user follows the initiative.
+        default: { $ref: '#/components/responses/Refused' }
+    delete:
+      operationId: unfollowInitiative
+      summary: Stop following an initiative (idempotent)
+      tags: [initiatives]
+      security: [bearerAuth: []]
+      responses:
+        '204':
+          description: The user does not follow the initiative.
+        default: { $ref: '#/components/responses/Refused' }
+
+  /me/follows:
+    get:
+      operationId: listFollowedInitiatives
+      summary: List the initiatives that the user follows, latest follow first
+      tags: [initiatives]
+      security: [bearerAuth: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of initiatives.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InitiativePage' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /initiatives/{id}/signing-status:
+    get:
+      operationId: getSigningStatus
+      summary: Report whether the user has signed, follows, and can sign now
+      tags: [signing]
+      security: [bearerAuth: []]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The user's participation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SigningStatus' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /initiatives/{id}/signatures:
+    post:
+      operationId: createSignature
+      summary: Sign an initiative, and follow it
+      description: |
+        Refuses with 409 `duplicate` (with `signed_at`) or `closed`, or with 403 `too_young`,
+        `not_citizen`, `not_resident`, `session_expired` or `affirmation_required`.
+      tags: [signing]
+      security: [bearerAuth: []]
+      x-rate-limit: 60
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                affirmations:
+                  type: array
+                  maxItems: 3
+                  items: { $ref: '#/components/schemas/Affirmation' }
+      responses:
+        '201':
+          description: The new signature.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CreatedSignature' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /me/signatures:
+    get:
+      operationId: listSignatures
+      summary: List the user's signatures, latest first
+      tags: [signing]
+      security: [bearerAuth: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of signed initiatives.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, next_cursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/SignedInitiative' }
+                  next_cursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Read the profile
+      tags: [account]
+      security: [bearerAuth: []]
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Refused' }
+
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      description: The token of an identified user.
+    moderatorAuth:
+      type: http
+      scheme: bearer
+      description: The token of a user with the moderator role.
+
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `next_cursor` of the previous page.
+      schema: { type: string, maxLength: 100 }
+    Limit:
+      name: limit
+      in: query
+      description: The page size, 20 by default.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+
+  responses:
+    Refused:
+      description: The request was refused.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Refusal' }
+
+  schemas:
+    Refusal:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, example: too_young }
+        message: { type: string, description: Text to show to the user. }
+        fields:
+          type: object
+          description: A message for each invalid field.
+          additionalProperties: { type: string }
+        signed_at:
+          type: string
+          format: date-time
+          description: With `duplicate`, the time of the existing signature.
+
+    Language:
+      type: string
+      enum: [lv, en]
+
+    PublicConfig:
+      type: object
+      required: [identification_methods, stores_sealed_personal_codes]
+      properties:
+        identification_methods:
+          type: array
+          items: { $ref: '#/components/schemas/IdentificationMethod' }
+        stores_sealed_personal_codes:
+          type: boolean
+          description: Whether a signature keeps the personal code, encrypted for the hand-over.
+
+    IdentificationMethod:
+      type: string
+      description: Swedbank, SEB, Citadele, Luminor and eParaksts, in that order.
+      enum: [bank_1, bank_2, bank_3, bank_4, esign]
+
+    IdentitySession:
+      type: object
+      required: [id, provider_url, expires_at]
+      properties:
+        id: { type: string, format: uuid }
+        provider_url: { type: string }
+        expires_at: { type: string, format: date-time }
+
+    TokenGrant:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+
+    Municipality:
+      type: object
+      required: [id, name, signature_threshold]
+      properties:
+        id: { type: integer, format: int32 }
+        name: { type: string }
+        signature_threshold: { type: integer, format: int32 }
+
+    TargetType:
+      type: string
+      enum: [parliament, municipality]
+
+    Topic:
+      type: string
+      enum: [environment, health, education, transport, economy, society, governance, culture, other]
+
+    InitiativeStatus:
+      type: string
+      enum:
+        - draft
+        - in_review
+        - rejected
+        - collecting
+        - threshold_reached
+        - submitted
+        - accepted
+        - declined
+        - expired
+        - removed
+
+    InitiativeSummary:
+      type: object
+      required:
+        - id
+        - title
+        - target_type
+        - municipality_id
+        - municipality_name
+        - topic
+        - status
+        - threshold
+        - signature_count
+        - trending_score
+        - published_at
+        - deadline
+        - submitted_at
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string, description: Empty when the status is `removed`. }
+        target_type: { $ref: '#/components/schemas/TargetType' }
+        municipality_id: { type: integer, format: int32, nullable: true }
+        municipality_name: { type: string, nullable: true }
+        topic: { $ref: '#/components/schemas/Topic' }
+        status: { $ref: '#/components/schemas/InitiativeStatus' }
+        threshold: { type: integer, format: int32 }
+        signature_count: { type: integer, format: int32 }
+        trending_score:
+          type: integer
+          format: int32
+          description: The signatures of the last 7 days, refreshed every 10 minutes.
+        published_at: { type: string, format: date-time }
+        deadline:
+          type: string
+          format: date-time
+          description: The midnight in Riga that follows the last signable day, exclusive.
+        submitted_at: { type: string, format: date-time, nullable: true }
+
+    InitiativePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/InitiativeSummary' }
+        next_cursor: { type: string, nullable: true }
+
+    InitiativeDetail:
+      description: The texts of a `removed` initiative are empty, and its timeline holds only the removal, whose note is the reason.
+      x-go-type: InitiativeDetailBody
+      allOf:
+        - $ref: '#/components/schemas/InitiativeSummary'
+        - $ref: '#/components/schemas/InitiativeContent'
+
+    InitiativeContent:
+      type: object
+      required:
+        - problem
+        - solution
+        - author_display_name
+        - threshold_reached_at
+        - outcome_at
+        - timeline
+        - share_url
+      properties:
+        problem: { type: string }
+        solution: { type: string }
+        author_display_name:
+          type: string
+          nullable: true
+          description: Null after the author's data is deleted.
+        threshold_reached_at: { type: string, format: date-time, nullable: true }
+        outcome_at: { type: string, format: date-time, nullable: true }
+        timeline:
+          type: array
+          description: The public events, oldest first.
+          items: { $ref: '#/components/schemas/TimelineEvent' }
+        share_url: { type: string }
+
+    TimelineEvent:
+      type: object
+      required: [kind, occurred_at, note, receipt_list_sha256]
+      properties:
+        kind:
+          type: string
+          enum:
+            - published
+            - deadline_extended
+            - threshold_reached
+            - submitted
+            - accepted
+            - declined
+            - expired
+            - removed
+        occurred_at: { type: string, format: date-time }
+        note: { type: string, nullable: true }
+        receipt_list_sha256:
+          type: string
+          nullable: true
+          description: With `submitted`, the SHA-256 of the public receipt list, in hexadecimal.
+
+    Affirmation:
+      type: string
+      description: A requirement that the identification does not prove, so that the signer states it.
+      enum: [age, citizenship, residency]
+
+    SigningStatus:
+      type: object
+      required: [signed_at, receipt_code, is_following, refusal_code, required_affirmations]
+      properties:
+        signed_at: { type: string, format: date-time, nullable: true }
+        receipt_code: { type: string, nullable: true }
+        is_following: { type: boolean }
+        refusal_code:
+          type: string
+          nullable: true
+          description: |
+            The first that applies of `duplicate`, `closed`, `too_young`, `not_citizen`, `not_resident`
+            and `session_expired`. Null when the user can sign now.
+        required_affirmations:
+          type: array
+          items: { $ref: '#/components/schemas/Affirmation' }
+
+    CreatedSignature:
+      type: object
+      required: [signed_at, signature_count, status, receipt_code]
+      properties:
+        signed_at: { type: string, format: date-time }
+        signature_count: { type: integer, format: int32 }
+        status: { $ref: '#/components/schemas/InitiativeStatus' }
+        receipt_code: { type: string, example: 7KQ2-M9XD-4TFA-B6HW }
+
+    SignedInitiative:
+      description: An initiative with the user's signature.
+      x-go-type: SignedInitiativeBody
+      allOf:
+        - $ref: '#/components/schemas/InitiativeSummary'
+        - $ref: '#/components/schemas/SignatureRecord'
+
+    SignatureRecord:
+      type: object
+      required: [signed_at, receipt_code]
+      properties:
+        signed_at: { type: string, format: date-time }
+        receipt_code: { type: string }
+
+    User:
+      type: object
+      required:
+        - id
+        - full_name
+        - birth_date
+        - display_name
+        - email
+        - role
+        - language
+        - id_method
+        - identified_at
+        - signing_window_ends_at
+        - deletion_requested_at
+      properties:
+        id: { type: string, format: uuid }
+        full_name: { type: string }
+        birth_date: { type: string, format: date, nullable: true }
+        display_name: { type: string }
+        email: { type: string, nullable: true }
+        role: { type: string, enum: [citizen, moderator] }
+        language: { $ref: '#/components/schemas/Language' }
+        id_method: { $ref: '#/components/schemas/IdentificationMethod' }
+        identified_at:
+          type: string
+          format: date-time
+          description: The time of the identification that issued the request's token.
+        signing_window_ends_at:
+          type: string
+          format: date-time
+          description: From this time, signing needs a new identification.
+        deletion_requested_at: { type: string, format: date-time, nullable: true }

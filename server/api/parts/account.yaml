@@ -1,0 +1,49 @@
+paths:
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Read the profile
+      tags: [account]
+      security: [bearerAuth: []]
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Refused' }
+
+components:
+  schemas:
+    User:
+      type: object
+      required:
+        - id
+        - full_name
+        - birth_date
+        - display_name
+        - email
+        - role
+        - language
+        - id_method
+        - identified_at
+        - signing_window_ends_at
+        - deletion_requested_at
+      properties:
+        id: { type: string, format: uuid }
+        full_name: { type: string }
+        birth_date: { type: string, format: date, nullable: true }
+        display_name: { type: string }
+        email: { type: string, nullable: true }
+        role: { type: string, enum: [citizen, moderator] }
+        language: { $ref: '#/components/schemas/Language' }
+        id_method: { $ref: '#/components/schemas/IdentificationMethod' }
+        identified_at:
+          type: string
+          format: date-time
+          description: The time of the identification that issued the request's token.
+        signing_window_ends_at:
+          type: string
+          format: date-time
+          description: From this time, signing needs a new identification.
+        deletion_requested_at: { type: string, format: date-time, nullable: true }

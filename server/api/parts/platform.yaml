@@ -1,0 +1,44 @@
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Report whether the server reaches its database
+      tags: [platform]
+      responses:
+        '200':
+          description: The server is ready.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: { type: string, example: ok }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /config:
+    get:
+      operationId: getConfig
+      summary: Describe what this server offers
+      tags: [platform]
+      x-cacheable: true
+      responses:
+        '200':
+          description: The public configuration.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublicConfig' }
+        default: { $ref: '#/components/responses/Refused' }
+
+components:
+  schemas:
+    PublicConfig:
+      type: object
+      required: [identification_methods, stores_sealed_personal_codes]
+      properties:
+        identification_methods:
+          type: array
+          items: { $ref: '#/components/schemas/IdentificationMethod' }
+        stores_sealed_personal_codes:
+          type: boolean
+          description: Whether a signature keeps the personal code, encrypted for the hand-over.
