@@ -1,0 +1,63 @@
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivermigrate"
+
+	"rosini.lv/server/migrations"
+)
+
+// Migrate applies the pending migrations of Rosini and of River. Instances that start together take turns.
+func (db *DB) Migrate(ctx context.Context) error {
+	return pgx.BeginFunc(ctx, db.Pool, func(lockTx pgx.Tx) error {
+		if _, err := lockTx.Exec(ctx, "SELECT pg_advisory_xact_lock(hashtext('rosini_migrations'))"); err != nil {
+			return fmt.Errorf("acquire migration lock: %w", err)
+		}
+		if err := db.migrateRosini(); err != nil {
+			return fmt.Errorf("migrate Rosini schema: %w", err)
+		}
+		if err := db.migrateRiver(ctx); err != nil {
+			return fmt.Errorf("migrate River schema: %w", err)
+		}
+		return nil
+	})
+}
+
+func (db *DB) migrateRosini() error {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return err
+	}
+	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(db.Pool), &migratepgx.Config{})
+	if err != nil {
+		return err
+	}
+	defer driver.Close()
+
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err != nil {
+		return err
+	}
+	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
+		return err
+	}
+	return nil
+}
+
+func (db *DB) migrateRiver(ctx context.Context) error {
+	migrator, err := rivermigrate.New(riverpgxv5.New(db.Pool), nil)
+	if err != nil {
+		return err
+	}
+	_, err = migrator.Migrate(ctx, rivermigrate.DirectionUp, nil)
+	return err
+}

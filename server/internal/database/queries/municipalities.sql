@@ -1,0 +1,2 @@
+-- name: ListMunicipalities :many
+SELECT * FROM municipalities ORDER BY atvk_code;

@@ -1,0 +1,86 @@
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/riverqueue/river"
+	"github.com/robfig/cron/v3"
+
+	"rosini.lv/server/internal/calendar"
+)
+
+// Nightly is the schedule of the tasks that run once a day, just after the deadlines of midnight in Riga.
+var Nightly = mustParseSchedule("CRON_TZ=" + calendar.Riga.String() + " 5 0 * * *")
+
+func mustParseSchedule(specification string) cron.Schedule {
+	schedule, err := cron.ParseStandard(specification)
+	if err != nil {
+		panic(err)
+	}
+	return schedule
+}
+
+// RepeatEvery returns a schedule with a fixed interval.
+func RepeatEvery(interval time.Duration) cron.Schedule {
+	return cron.Every(interval)
+}
+
+// Task is work that runs on a schedule, and also on start to catch up after downtime.
+// Run must be idempotent, and safe beside a concurrent Run on another instance.
+type Task struct {
+	Name     string
+	Schedule cron.Schedule
+	Run      func(ctx context.Context) error
+}
+
+// Registry collects the workers and tasks of the domain packages.
+type Registry struct {
+	workers *river.Workers
+	tasks   []Task
+}
+
+// NewRegistry returns an empty registry.
+func NewRegistry() *Registry {
+	registry := &Registry{workers: river.NewWorkers()}
+	AddWorker(registry, registry.runTaskJob)
+	return registry
+}
+
+// AddWorker makes work handle the jobs with arguments of type Args. River retries a job whose work fails.
+func AddWorker[Args river.JobArgs](registry *Registry, work func(context.Context, *river.Job[Args]) error) {
+	river.AddWorker(registry.workers, river.WorkFunc(work))
+}
+
+// AddTask schedules task.
+func (r *Registry) AddTask(task Task) {
+	r.tasks = append(r.tasks, task)
+}
+
+// RunAllTasks runs every task now, in the order of registration.
+func (r *Registry) RunAllTasks(ctx context.Context) error {
+	var failures []error
+	for _, task := range r.tasks {
+		if err := task.Run(ctx); err != nil {
+			failures = append(failures, fmt.Errorf("run task %s: %w", task.Name, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+type taskArgs struct {
+	Name string `json:"name"`
+}
+
+func (taskArgs) Kind() string { return "scheduled_task" }
+
+func (r *Registry) runTaskJob(ctx context.Context, job *river.Job[taskArgs]) error {
+	for _, task := range r.tasks {
+		if task.Name == job.Args.Name {
+			return task.Run(ctx)
+		}
+	}
+	return river.JobCancel(fmt.Errorf("no task is registered with name %q", job.Args.Name))
+}

@@ -1,0 +1,60 @@
+// Package messages holds the server's user-facing text in Latvian and English, in locales/<area>.<language>.json.
+package messages
+
+import (
+	"embed"
+	"io/fs"
+	"log/slog"
+
+	"github.com/nicksnyder/go-i18n/v2/i18n"
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
+)
+
+//go:embed locales/*.json
+var localeFiles embed.FS
+
+var (
+	bundle          = mustLoadBundle()
+	languageMatcher = language.NewMatcher([]language.Tag{language.Latvian, language.English})
+)
+
+func mustLoadBundle() *i18n.Bundle {
+	loaded := i18n.NewBundle(language.Latvian)
+	paths, err := fs.Glob(localeFiles, "locales/*.json")
+	if err != nil {
+		panic(err)
+	}
+	for _, path := range paths {
+		if _, err := loaded.LoadMessageFileFS(localeFiles, path); err != nil {
+			panic(err)
+		}
+	}
+	return loaded
+}
+
+// MatchLanguage returns "en" if the Accept-Language header prefers English to Latvian, and otherwise "lv".
+func MatchLanguage(acceptLanguage string) string {
+	if _, index := language.MatchStrings(languageMatcher, acceptLanguage); index == 1 {
+		return "en"
+	}
+	return "lv"
+}
+
+// Translate returns the message with messageID, filled from data. data["Count"], if set, selects the plural form.
+func Translate(languageCode, messageID string, data map[string]any) string {
+	translated, err := i18n.NewLocalizer(bundle, languageCode).Localize(&i18n.LocalizeConfig{
+		MessageID:    messageID,
+		TemplateData: data,
+		PluralCount:  data["Count"],
+	})
+	if err != nil {
+		slog.Error("translate message", "message_id", messageID, "language", languageCode, "error", err)
+	}
+	return translated
+}
+
+// FormatNumber writes number with the digit grouping of languageCode.
+func FormatNumber(languageCode string, number int) string {
+	return message.NewPrinter(language.Make(languageCode)).Sprintf("%d", number)
+}
