@@ -1,0 +1,52 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"os"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+
+	"rosini.lv/server/internal/app"
+	"rosini.lv/server/internal/clock"
+	"rosini.lv/server/internal/httpapi"
+)
+
+type serveCommand struct{}
+
+func (serveCommand) Run(ctx context.Context) error {
+	config, dependencies, err := loadProductionSetup(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	slog.SetDefault(dependencies.Logger)
+
+	server, err := app.New(ctx, config, dependencies)
+	if err != nil {
+		return err
+	}
+	defer server.Close()
+	return server.ListenAndServe(ctx)
+}
+
+// loadProductionSetup reads the settings from environment, and builds the real dependencies.
+func loadProductionSetup(environment map[string]string) (app.Config, app.Dependencies, error) {
+	config, err := app.ParseConfig(environment)
+	if err != nil {
+		return app.Config{}, app.Dependencies{}, err
+	}
+	if !strings.HasPrefix(config.PublicURL, "https://") {
+		return app.Config{}, app.Dependencies{}, fmt.Errorf("PUBLIC_URL is %q, expected an https:// address", config.PublicURL)
+	}
+
+	dependencies := app.Dependencies{
+		Logger:           slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Clock:            clock.System{},
+		ResolvePublicURL: func(*http.Request) string { return config.PublicURL },
+		NewRateLimiter:   httpapi.NewRateLimiter,
+	}
+	return config, dependencies, nil
+}

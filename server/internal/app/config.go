@@ -1,0 +1,47 @@
+package app
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/netip"
+	"net/url"
+
+	"github.com/caarlos0/env/v11"
+
+	"rosini.lv/server/internal/identity"
+)
+
+// minimumDatabaseConnections leaves connections for reads while signing and jobs hold all of theirs.
+const minimumDatabaseConnections = 10
+
+// Config holds the settings that the server reads from its environment.
+type Config struct {
+	DatabaseURL            string               `env:"DATABASE_URL,required,notEmpty"`
+	DatabaseMaxConnections int32                `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`
+	HTTPAddress            string               `env:"HTTP_ADDRESS" envDefault:":8080"`
+	PublicURL              string               `env:"PUBLIC_URL,required,notEmpty"`
+	TrustedProxies         []netip.Prefix       `env:"TRUSTED_PROXIES"`
+	LogLevel               slog.Level           `env:"LOG_LEVEL" envDefault:"info"`
+	HashKey                identity.HashKey     `env:"PERSONAL_CODE_HASH_KEY,required,notEmpty"`
+	HandoverKey            identity.HandoverKey `env:"HANDOVER_PUBLIC_KEY,required,notEmpty"`
+	IdentityReturnURLs     []string             `env:"IDENTITY_RETURN_URLS" envDefault:"rosini://identity"`
+}
+
+// ParseConfig reads the settings from environment, which maps variable names to values.
+func ParseConfig(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if config.DatabaseMaxConnections < minimumDatabaseConnections {
+		return Config{}, fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d, expected at least %d",
+			config.DatabaseMaxConnections, minimumDatabaseConnections)
+	}
+	publicURL, err := url.Parse(config.PublicURL)
+	if err != nil || publicURL.Host == "" || (publicURL.Path != "" && publicURL.Path != "/") {
+		return Config{}, errors.New("PUBLIC_URL must be an origin with no path, such as https://rosini.example")
+	}
+	config.PublicURL = publicURL.Scheme + "://" + publicURL.Host
+	return config, nil
+}

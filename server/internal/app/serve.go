@@ -1,0 +1,66 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"rosini.lv/server/internal/jobs"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	readTimeout       = 30 * time.Second
+	writeTimeout      = 45 * time.Second
+	idleTimeout       = 2 * time.Minute
+	maxHeaderBytes    = 32 << 10
+	shutdownTimeout   = 15 * time.Second
+)
+
+// ListenAndServe is Serve on the configured HTTP address.
+func (a *App) ListenAndServe(ctx context.Context) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", a.config.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	return a.Serve(ctx, listener)
+}
+
+// Serve answers requests and works jobs until ctx ends, and then lets those in progress finish.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	logger := a.dependencies.Logger
+	runner, err := jobs.NewRunner(a.DB, a.Jobs, logger)
+	if err != nil {
+		return err
+	}
+	if err := runner.Start(context.WithoutCancel(ctx)); err != nil {
+		return fmt.Errorf("start job runner: %w", err)
+	}
+
+	server := &http.Server{
+		Handler:           a.Handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
+	}
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- server.Serve(listener) }()
+	logger.Info("listening", "address", listener.Addr().String())
+
+	select {
+	case err = <-serveErrors:
+	case <-ctx.Done():
+	}
+
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	// A cancelled job is retried, so only requests need the time to finish.
+	return errors.Join(err, server.Shutdown(shutdownCtx), runner.StopAndCancel(shutdownCtx))
+}

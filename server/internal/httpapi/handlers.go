@@ -1,0 +1,23 @@
+// Package httpapi serves api/openapi.yaml. A handler decodes, calls one domain service, and responds.
+// oapi-codegen generates api.gen.go.
+package httpapi
+
+import (
+	"log/slog"
+
+	"rosini.lv/server/internal/database"
+	"rosini.lv/server/internal/identity"
+	"rosini.lv/server/internal/initiative"
+	"rosini.lv/server/internal/signature"
+)
+
+// Handlers implements every operation, in one file per resource.
+type Handlers struct {
+	Logger      *slog.Logger
+	DB          *database.DB
+	Identity    *identity.Service
+	Initiatives *initiative.Service
+	Signatures  *signature.Service
+}
+
+var _ StrictServerInterface = (*Handlers)(nil)

@@ -1,0 +1,24 @@
+package httpapi
+
+import (
+	"context"
+
+	"rosini.lv/server/internal/refusal"
+)
+
+// GetHealth implements GET /health.
+func (h *Handlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
+	if err := h.DB.Pool.Ping(ctx); err != nil {
+		h.Logger.ErrorContext(ctx, "health check cannot reach PostgreSQL", "error", err)
+		return nil, refusal.ErrUnavailable
+	}
+	return GetHealth200JSONResponse{Status: "ok"}, nil
+}
+
+// GetConfig implements GET /config.
+func (h *Handlers) GetConfig(context.Context, GetConfigRequestObject) (GetConfigResponseObject, error) {
+	return GetConfig200JSONResponse{
+		IdentificationMethods:     convertStrings[IdentificationMethod](h.Identity.ListMethods()),
+		StoresSealedPersonalCodes: h.Identity.HandoverKey.IsSet(),
+	}, nil
+}

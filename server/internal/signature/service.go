@@ -1,0 +1,49 @@
+// Package signature creates and lists signatures.
+package signature
+
+import (
+	"context"
+	"fmt"
+
+	"rosini.lv/server/internal/clock"
+	"rosini.lv/server/internal/database"
+	"rosini.lv/server/internal/identity"
+	"rosini.lv/server/internal/initiative"
+	"rosini.lv/server/internal/refusal"
+)
+
+// maxLockingTransactions bounds the connections that wait for an initiative's row lock.
+// Without it, the signers of one popular initiative take the whole pool and every read stalls.
+const maxLockingTransactions = 4
+
+// Service signs initiatives.
+type Service struct {
+	db               *database.DB
+	clock            clock.Clock
+	hashKey          identity.HashKey
+	initiatives      *initiative.Service
+	lockingSemaphore chan struct{}
+}
+
+// NewService returns a service that stores signatures in db.
+func NewService(db *database.DB, clock clock.Clock, hashKey identity.HashKey, initiatives *initiative.Service) *Service {
+	return &Service{
+		db:               db,
+		clock:            clock,
+		hashKey:          hashKey,
+		initiatives:      initiatives,
+		lockingSemaphore: make(chan struct{}, maxLockingTransactions),
+	}
+}
+
+// runLockingTransaction runs a transaction that locks an initiative row, after waiting in the process for its turn.
+// It refuses with unavailable if ctx ends first.
+func (s *Service) runLockingTransaction(ctx context.Context, run func(tx database.Tx) error) error {
+	select {
+	case s.lockingSemaphore <- struct{}{}:
+		defer func() { <-s.lockingSemaphore }()
+		return s.db.RunTransaction(ctx, run)
+	case <-ctx.Done():
+		return fmt.Errorf("wait for a signing connection: %w", refusal.ErrUnavailable)
+	}
+}
