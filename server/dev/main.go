@@ -1,0 +1,56 @@
+// Command dev runs the server for development, with fakes, test persons and the /dev routes.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"rosini.lv/server/dev/devserver"
+)
+
+type settings struct {
+	DatabaseURL    string     `env:"DATABASE_URL"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	HasSampleData  bool       `env:"DEV_SEED" envDefault:"true"`
+	HasRateLimits  bool       `env:"DEV_RATE_LIMIT" envDefault:"true"`
+	PreviewOrigins []string   `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:8081,http://127.0.0.1:8081"`
+}
+
+func main() {
+	if err := runServer(); err != nil {
+		fmt.Fprintln(os.Stderr, "dev server:", err)
+		os.Exit(1)
+	}
+}
+
+func runServer() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	devSettings := settings{DatabaseURL: devserver.DefaultDatabaseURL}
+	if err := env.Parse(&devSettings); err != nil {
+		return err
+	}
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: devSettings.LogLevel})))
+
+	if err := devserver.CreateDatabaseIfMissing(ctx, devSettings.DatabaseURL); err != nil {
+		return err
+	}
+	server, err := devserver.New(ctx, devserver.Options{
+		Environment:    env.ToMap(os.Environ()),
+		Logger:         slog.Default(),
+		PreviewOrigins: devSettings.PreviewOrigins,
+		HasRateLimits:  devSettings.HasRateLimits,
+	})
+	if err != nil {
+		return err
+	}
+	defer server.Close()
+	return server.ListenAndServe(ctx)
+}
