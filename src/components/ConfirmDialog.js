@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+import { Button, ButtonRow } from './Button';
+import { Notice } from './Notice';
+
+/**
+ * Asks before an action that is hard to undo.
+ *
+ * @param {object} props
+ * @param {boolean} [props.loading] Shows a spinner and blocks dismissal while the action runs.
+ * @param {string} [props.error] Why the action failed.
+ */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive = false,
+  loading = false,
+  error,
+  onConfirm,
+  onDismiss,
+}) {
+  const { t } = useTranslation();
+
+  return (
+    <Portal>
+      <Dialog visible={visible} dismissable={!loading} onDismiss={onDismiss} style={styles.dialog}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <AppText variant="title">{title}</AppText>
+          <AppText variant="bodySmall" color="textSecondary" style={styles.message}>
+            {message}
+          </AppText>
+          {error ? <Notice tone="error" message={error} /> : null}
+          <ButtonRow>
+            <Button
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              disabled={loading}
+              onPress={onDismiss}
+            />
+            <Button
+              variant={destructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              loading={loading}
+              onPress={() => onConfirm()}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%', borderRadius: RADIUS.HERO },
+  // Paper's dialog adds the top margin to its first child.
+  content: { gap: SPACING.MD, paddingHorizontal: SPACING.XL, paddingBottom: SPACING.XL },
+  message: { marginBottom: SPACING.SM },
+});

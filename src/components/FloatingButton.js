@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { SHADOWS } from '../constants/colors';
+import { RADIUS, SIZES, SPACING } from '../constants/theme';
+import { Button } from './Button';
+
+/** The bottom padding that keeps the end of a list clear of a `FloatingButton`. */
+export const FLOATING_BUTTON_CLEARANCE = SIZES.BUTTON + 2 * SPACING.LG;
+
+/** A primary button that floats in the bottom right corner of its parent. */
+export function FloatingButton(buttonProps) {
+  return <Button style={styles.button} {...buttonProps} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: SPACING.LG,
+    bottom: SPACING.LG,
+    maxWidth: '90%',
+    borderRadius: RADIUS.CARD,
+    boxShadow: SHADOWS.floating,
+  },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '../constants/theme';
+import { OfflineBanner } from './OfflineBanner';
+
+/** The bar under the status bar that tab and stack headers share, with the offline banner below it. */
+export function HeaderBar({ children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={{ paddingTop: insets.top, backgroundColor: colors.surface }}>
+      <View style={[styles.bar, { borderBottomColor: colors.outline }]}>{children}</View>
+      <OfflineBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: SIZES.HEADER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.XS,
+    borderBottomWidth: 1,
+  },
+});

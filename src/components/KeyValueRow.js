@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './ListRow';
+
+/**
+ * A label and its value, for a `RowGroup`.
+ *
+ * @param {object} props
+ * @param {string} [props.icon] Shown before the value, in the theme colour `iconColor`.
+ * @param {import('react').ReactNode} [props.trailing] Shown after the value, such as a copy button.
+ */
+export function KeyValueRow({ label, value, icon, iconColor = 'success', trailing, onPress }) {
+  return (
+    <Row onPress={onPress}>
+      <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.value}>
+        {icon && <Icon name={icon} size={18} color={iconColor} />}
+        <AppText variant="bodyStrong" style={styles.valueText}>
+          {value}
+        </AppText>
+        {trailing ?? (onPress && <Icon name="chevron-right" size={22} color="textSecondary" />)}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { maxWidth: '50%' },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.XS,
+  },
+  valueText: { flexShrink: 1, textAlign: 'right' },
+});

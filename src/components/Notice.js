@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const TONE_ICONS = {
+  success: 'check-decagram',
+  info: 'information',
+  warning: 'alert',
+  error: 'alert-circle',
+  neutral: 'information-outline',
+};
+
+/**
+ * A tinted banner with a `title`, a `message` or both. A screen reader announces an error.
+ *
+ * @param {object} props
+ * @param {keyof typeof TONE_ICONS} [props.tone]
+ * @param {string | null} [props.icon] Replaces the tone's icon; null hides it.
+ * @param {import('react').ReactNode} [props.children] Shown under the text, such as a button.
+ */
+export function Notice({ tone = 'info', title, message, icon = TONE_ICONS[tone], children }) {
+  const { colors } = useTheme();
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
+
+  return (
+    <View
+      role={isError ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
+    >
+      {icon && <Icon name={icon} color={tone} />}
+      <View style={styles.content}>
+        {title ? (
+          <AppText variant="label" color={tone}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="bodySmall" color={isError ? 'error' : 'text'}>
+            {message}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** Small print with an optional leading icon. */
+export function Footnote({ icon, centered = false, children }) {
+  return (
+    <View style={[styles.footnote, centered && styles.centered]}>
+      {icon && <Icon name={icon} size={16} color="textSecondary" style={styles.footnoteIcon} />}
+      <AppText variant="caption" color="textSecondary" centered={centered} style={styles.footnoteText}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: SPACING.SM, padding: 14, borderRadius: RADIUS.CONTROL },
+  content: { flex: 1, gap: SPACING.XS },
+  footnote: { flexDirection: 'row', gap: SPACING.SM, paddingHorizontal: SPACING.XS },
+  centered: { justifyContent: 'center' },
+  footnoteIcon: { marginTop: 1 },
+  footnoteText: { flexShrink: 1 },
+});

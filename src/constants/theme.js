@@ -1,0 +1,72 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+import { DARK_COLORS, LIGHT_COLORS, ON_FILL_COLORS } from './colors';
+
+export const SPACING = { XS: 4, SM: 8, MD: 12, LG: 16, XL: 24, XXL: 32 };
+
+export const RADIUS = { BADGE: 8, CONTROL: 12, CARD: 16, HERO: 20, PILL: 999 };
+
+export const SIZES = { BUTTON: 52, TOUCH_TARGET: 48, HEADER: 56 };
+
+/** Font scale limit for text in bars of fixed width: headers, tabs and segments. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+export const FONTS = {
+  REGULAR: 'Inter-Regular',
+  MEDIUM: 'Inter-Medium',
+  SEMIBOLD: 'Inter-SemiBold',
+  BOLD: 'Inter-Bold',
+};
+
+export const TYPOGRAPHY = {
+  display: { fontFamily: FONTS.BOLD, fontSize: 34, lineHeight: 40, letterSpacing: -1 },
+  heading: { fontFamily: FONTS.BOLD, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
+  title: { fontFamily: FONTS.BOLD, fontSize: 22, lineHeight: 28, letterSpacing: -0.5 },
+  cardTitle: { fontFamily: FONTS.BOLD, fontSize: 17, lineHeight: 23, letterSpacing: -0.25 },
+  body: { fontFamily: FONTS.REGULAR, fontSize: 16, lineHeight: 24 },
+  bodyStrong: { fontFamily: FONTS.SEMIBOLD, fontSize: 16, lineHeight: 22, letterSpacing: -0.15 },
+  bodySmall: { fontFamily: FONTS.REGULAR, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: FONTS.SEMIBOLD, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: FONTS.REGULAR, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: FONTS.SEMIBOLD, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: FONTS.MEDIUM, fontSize: 12, lineHeight: 16 },
+};
+
+/** Maps the palette onto Paper's colour roles, so that no Paper component shows its default purple. */
+function createTheme(baseTheme, palette) {
+  return {
+    ...baseTheme,
+    fonts: configureFonts({
+      config: { fontFamily: FONTS.MEDIUM, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...baseTheme.colors,
+      ...palette,
+      ...ON_FILL_COLORS,
+      onBackground: palette.text,
+      onSurface: palette.text,
+      onSurfaceVariant: palette.textSecondary,
+      surfaceVariant: palette.neutralContainer,
+      outlineVariant: palette.outline,
+      primaryContainer: palette.neutralContainer,
+      onPrimaryContainer: palette.text,
+      secondary: palette.accent,
+      secondaryContainer: palette.accentContainer,
+      onSecondaryContainer: palette.accent,
+      inverseSurface: palette.primary,
+      inverseOnSurface: palette.onPrimary,
+      inversePrimary: palette.onPrimary,
+      elevation: {
+        level0: 'transparent',
+        level1: palette.surface,
+        level2: palette.surface,
+        level3: palette.surface,
+        level4: palette.surface,
+        level5: palette.surface,
+      },
+    },
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
