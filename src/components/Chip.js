@@ -59,11 +59,12 @@ const styles = StyleSheet.create({
   target: {
     minHeight: SIZES.TOUCH_TARGET,
     maxWidth: '100%',
-    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
     justifyContent: 'center',
   },
   pill: {
     minHeight: 36,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.XS,

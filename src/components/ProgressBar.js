@@ -5,14 +5,18 @@ import { RADIUS } from '../constants/theme';
 
 const BAR_HEIGHT = 8;
 
-/** Shows `value` out of `max`, full from `max` on. The colours are names of theme colours. */
+/**
+ * Shows `value` out of `max`, full from `max` on. The colours are names of theme colours.
+ * Without a `label` it is decorative, for use beside the same figures in text.
+ */
 export function ProgressBar({ value, max, label, color = 'accent', trackColor = 'outline' }) {
   const { colors } = useTheme();
   const percent = max > 0 ? Math.min(100, Math.floor((100 * value) / max)) : 0;
 
   return (
     <View
-      accessible
+      accessible={Boolean(label)}
+      aria-hidden={!label}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,3 +1,7 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { focusManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
@@ -11,10 +15,10 @@ import { persistSession, restoreSession } from '../stores/sessionStore';
 import { restoreSettings } from '../stores/settingsStore';
 
 const FONT_ASSETS = {
-  [FONTS.REGULAR]: require('../../assets/fonts/Inter-Regular.ttf'),
-  [FONTS.MEDIUM]: require('../../assets/fonts/Inter-Medium.ttf'),
-  [FONTS.SEMIBOLD]: require('../../assets/fonts/Inter-SemiBold.ttf'),
-  [FONTS.BOLD]: require('../../assets/fonts/Inter-Bold.ttf'),
+  [FONTS.REGULAR]: Inter_400Regular,
+  [FONTS.MEDIUM]: Inter_500Medium,
+  [FONTS.SEMIBOLD]: Inter_600SemiBold,
+  [FONTS.BOLD]: Inter_700Bold,
 };
 
 function trackAppFocus() {

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchJson } from './client';
+
+const selectItems = (page) => page.items;
+
+/** Queries what the server offers: its `PublicConfig`. */
+export function useConfig() {
+  return useQuery({
+    queryKey: ['config'],
+    queryFn: ({ signal }) => fetchJson('/config', { anonymous: true, signal }),
+  });
+}
+
+/** Queries all municipalities as an array. */
+export function useMunicipalities() {
+  return useQuery({
+    queryKey: ['municipalities'],
+    queryFn: ({ signal }) => fetchJson('/municipalities', { anonymous: true, signal }),
+    select: selectItems,
+  });
+}
