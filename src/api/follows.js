@@ -23,7 +23,10 @@ export function useSetFollowing(initiativeId) {
   const path = `/initiatives/${initiativeId}/follows`;
 
   function setCachedFollowing(isFollowing) {
-    queryClient.setQueryData(statusKey, (status) => status && { ...status, is_following: isFollowing });
+    queryClient.setQueryData(
+      statusKey,
+      (status) => status && { ...status, is_following: isFollowing },
+    );
   }
 
   return useMutation({
@@ -39,7 +42,9 @@ export function useSetFollowing(initiativeId) {
     onSettled() {
       queryClient.invalidateQueries({ queryKey: initiativeKeys.followed });
       // A refetch between two queued toggles would show the intermediate state.
-      if (queryClient.isMutating({ predicate: ({ options }) => options.scope?.id === path }) === 1) {
+      if (
+        queryClient.isMutating({ predicate: ({ options }) => options.scope?.id === path }) === 1
+      ) {
         queryClient.invalidateQueries({ queryKey: statusKey });
       }
     },

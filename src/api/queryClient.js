@@ -63,7 +63,8 @@ export function createPersistOptions() {
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which is the one needed offline.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persist !== false,
     },
   };
 }

@@ -37,18 +37,24 @@ export function useSignInitiative(initiativeId) {
   return useMutation({
     mutationKey: SIGN_MUTATION_KEY,
     async mutationFn(affirmations) {
-      const response = await apiClient.post(`/initiatives/${initiativeId}/signatures`, { affirmations });
+      const response = await apiClient.post(`/initiatives/${initiativeId}/signatures`, {
+        affirmations,
+      });
       return response.data;
     },
     onSuccess({ signed_at, receipt_code, signature_count, status }) {
       updateCachedInitiative(queryClient, initiativeId, { signature_count, status });
-      queryClient.setQueryData(statusKey, (signingStatus) => signingStatus && {
-        ...signingStatus,
-        signed_at,
-        receipt_code,
-        is_following: true,
-        refusal_code: 'duplicate',
-      });
+      queryClient.setQueryData(
+        statusKey,
+        (signingStatus) =>
+          signingStatus && {
+            ...signingStatus,
+            signed_at,
+            receipt_code,
+            is_following: true,
+            refusal_code: 'duplicate',
+          },
+      );
     },
     // After a timeout the signature may exist, and only the server knows.
     onError() {

@@ -21,7 +21,9 @@ export function AppText({ variant = 'body', color = 'text', centered, style, ...
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading || variant === 'display' ? MAX_HEADING_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={
+        isHeading || variant === 'display' ? MAX_HEADING_FONT_SCALE : undefined
+      }
       style={[TYPOGRAPHY[variant], { color: colors[color] }, centered && styles.centered, style]}
       {...textProps}
     />

@@ -26,5 +26,10 @@ export function StatusBadge({ status }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: SPACING.SM, paddingVertical: 3, borderRadius: RADIUS.BADGE },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.SM,
+    paddingVertical: 3,
+    borderRadius: RADIUS.BADGE,
+  },
 });

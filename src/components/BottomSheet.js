@@ -16,7 +16,10 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }), [offset]);
+  const slideStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: offset.get() }] }),
+    [offset],
+  );
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: 220 }));

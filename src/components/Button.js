@@ -61,7 +61,12 @@ export function Button({
     >
       {loading && <ActivityIndicator color={colors[content]} aria-hidden />}
       {icon && !loading && <Icon name={icon} color={content} />}
-      <AppText variant={compact ? 'label' : 'bodyStrong'} color={content} centered style={styles.label}>
+      <AppText
+        variant={compact ? 'label' : 'bodyStrong'}
+        color={content}
+        centered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

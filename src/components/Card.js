@@ -18,5 +18,10 @@ export function Card({ onPress, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.MD, padding: SPACING.LG, borderRadius: RADIUS.CARD, boxShadow: SHADOWS.card },
+  card: {
+    gap: SPACING.MD,
+    padding: SPACING.LG,
+    borderRadius: RADIUS.CARD,
+    boxShadow: SHADOWS.card,
+  },
 });

@@ -65,7 +65,10 @@ export function SignedOutState({ icon = 'shield-account-outline', title, message
       icon={icon}
       title={title ?? t('states.signedOutTitle')}
       message={message ?? t('states.signedOutMessage')}
-      action={{ label: t('common.identify'), onPress: () => navigation.navigate('Identify', { next }) }}
+      action={{
+        label: t('common.identify'),
+        onPress: () => navigation.navigate('Identify', { next }),
+      }}
     />
   );
 }

@@ -35,7 +35,11 @@ export class ErrorBoundary extends Component {
   };
 
   render() {
-    return this.state.hasError ? <CrashScreen onRestart={this.handleRestart} /> : this.props.children;
+    return this.state.hasError ? (
+      <CrashScreen onRestart={this.handleRestart} />
+    ) : (
+      this.props.children
+    );
   }
 }
 

@@ -5,6 +5,12 @@ import { useTheme } from 'react-native-paper';
 export function Icon({ name, size = 20, color = 'text', style }) {
   const { colors } = useTheme();
   return (
-    <MaterialCommunityIcons name={name} size={size} color={colors[color]} style={style} aria-hidden />
+    <MaterialCommunityIcons
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+      aria-hidden
+    />
   );
 }

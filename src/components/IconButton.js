@@ -13,7 +13,9 @@ export function IconButton({ icon, label, color = 'text', size = 24, hasDot, ...
     <Touchable aria-label={label} style={styles.button} {...touchableProps}>
       <Icon name={icon} size={size} color={touchableProps.disabled ? 'outlineStrong' : color} />
       {hasDot && (
-        <View style={[styles.dot, { backgroundColor: colors.accent, borderColor: colors.surface }]} />
+        <View
+          style={[styles.dot, { backgroundColor: colors.accent, borderColor: colors.surface }]}
+        />
       )}
     </Touchable>
   );

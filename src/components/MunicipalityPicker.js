@@ -21,7 +21,8 @@ function MunicipalityList({ selectedId, showThresholds, header, onSelect }) {
       <RadioRow
         title={municipality.name}
         subtitle={
-          showThresholds && t('municipalityPicker.threshold', { count: municipality.signature_threshold })
+          showThresholds &&
+          t('municipalityPicker.threshold', { count: municipality.signature_threshold })
         }
         selected={municipality.id === selectedId}
         onPress={() => onSelect(municipality)}
@@ -46,7 +47,11 @@ function MunicipalityList({ selectedId, showThresholds, header, onSelect }) {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('municipalityPicker.search')} value={search} onChangeText={setSearch} />
+        <SearchField
+          label={t('municipalityPicker.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
       </View>
       <FlatList
         data={municipalitiesQuery.data?.filter(({ name }) => matchesSearch(name, search))}

@@ -55,7 +55,12 @@ export function Footnote({ icon, centered = false, children }) {
   return (
     <View style={[styles.footnote, centered && styles.centered]}>
       {icon && <Icon name={icon} size={16} color="textSecondary" style={styles.footnoteIcon} />}
-      <AppText variant="caption" color="textSecondary" centered={centered} style={styles.footnoteText}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        centered={centered}
+        style={styles.footnoteText}
+      >
         {children}
       </AppText>
     </View>

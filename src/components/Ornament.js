@@ -21,7 +21,11 @@ export const Ornament = memo(function Ornament() {
         {COLUMN_OPACITIES.map((opacity, columnIndex) => (
           <G key={columnIndex} fill={ON_FILL_COLORS.onFill} fillOpacity={opacity}>
             {ROW_OFFSETS.map((y) => (
-              <Path key={y} d={CELL_PATH} transform={`translate(${columnIndex * CELL_SIZE} ${y})`} />
+              <Path
+                key={y}
+                d={CELL_PATH}
+                transform={`translate(${columnIndex * CELL_SIZE} ${y})`}
+              />
             ))}
           </G>
         ))}

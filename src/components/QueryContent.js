@@ -11,7 +11,11 @@ export function QueryFallback({ query, skeleton = <DetailSkeleton /> }) {
 
   if (query.error?.status === 404) {
     return (
-      <EmptyState icon="help" title={t('states.notFoundTitle')} message={t('states.notFoundMessage')} />
+      <EmptyState
+        icon="help"
+        title={t('states.notFoundTitle')}
+        message={t('states.notFoundMessage')}
+      />
     );
   }
   if (!isOnline) {

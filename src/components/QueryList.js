@@ -30,7 +30,12 @@ function NextPageStatus({ query }) {
   return (
     <View style={styles.nextPageError}>
       <Footnote centered>{getErrorMessage(query.error)}</Footnote>
-      <Button variant="outline" compact label={t('common.retry')} onPress={() => query.fetchNextPage()} />
+      <Button
+        variant="outline"
+        compact
+        label={t('common.retry')}
+        onPress={() => query.fetchNextPage()}
+      />
     </View>
   );
 }

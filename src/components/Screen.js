@@ -79,7 +79,12 @@ export function Screen({
         {leading === 'none' ? (
           <View style={{ height: insets.top }} />
         ) : (
-          <ScreenHeader title={title} leading={leading} onLeadingPress={onLeadingPress} actions={actions} />
+          <ScreenHeader
+            title={title}
+            leading={leading}
+            onLeadingPress={onLeadingPress}
+            actions={actions}
+          />
         )}
         {scrollable ? (
           <ScrollContent ref={scrollRef} onRefresh={onRefresh}>
@@ -89,7 +94,12 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         )}
         {footer ? (
-          <View style={[styles.footer, { backgroundColor: colors.surface, borderTopColor: colors.outline }]}>
+          <View
+            style={[
+              styles.footer,
+              { backgroundColor: colors.surface, borderTopColor: colors.outline },
+            ]}
+          >
             {footer}
           </View>
         ) : null}
@@ -100,7 +110,12 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  headerSide: { flexGrow: 1, minWidth: SIZES.TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  headerSide: {
+    flexGrow: 1,
+    minWidth: SIZES.TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   footer: {

@@ -12,7 +12,9 @@ const TRACK_PADDING = 3;
 function SwitchIndicator({ value, disabled }) {
   const { colors } = useTheme();
   const thumbPosition = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
+    () => ({
+      transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    }),
     [value],
   );
 

@@ -35,7 +35,9 @@ export function useAppStartup({ apiUrl, secureStorage }, queryClient) {
 
   useEffect(() => {
     apiClient.defaults.baseURL = apiUrl;
-    Promise.all([restoreSettings(), restoreSession(secureStorage)]).finally(() => setIsRestored(true));
+    Promise.all([restoreSettings(), restoreSession(secureStorage)]).finally(() =>
+      setIsRestored(true),
+    );
     return startConnectivityMonitor(apiUrl);
   }, [apiUrl, secureStorage]);
 
@@ -44,7 +46,11 @@ export function useAppStartup({ apiUrl, secureStorage }, queryClient) {
     if (!isRestored) {
       return undefined;
     }
-    const cleanups = [persistSession(secureStorage), syncCacheWithSession(queryClient), trackAppFocus()];
+    const cleanups = [
+      persistSession(secureStorage),
+      syncCacheWithSession(queryClient),
+      trackAppFocus(),
+    ];
     return () => cleanups.forEach((cleanup) => cleanup());
   }, [isRestored, secureStorage, queryClient]);
 

@@ -25,7 +25,12 @@ export function TabHeader({ title, showLogo }) {
           {showLogo ? 'Rosini' : title}
         </AppText>
       </View>
-      <Chip icon="heart" iconColor="accent" label={t('common.donate')} onPress={() => navigation.navigate('Donate')} />
+      <Chip
+        icon="heart"
+        iconColor="accent"
+        label={t('common.donate')}
+        onPress={() => navigation.navigate('Donate')}
+      />
       <InboxBell />
     </HeaderBar>
   );

@@ -21,9 +21,17 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ header: renderHeader }}>
-      <Tab.Screen name="Initiatives" component={InitiativeListScreen} options={{ title: t('tabs.initiatives') }} />
+      <Tab.Screen
+        name="Initiatives"
+        component={InitiativeListScreen}
+        options={{ title: t('tabs.initiatives') }}
+      />
       <Tab.Screen name="News" component={NewsListScreen} options={{ title: t('tabs.news') }} />
-      <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('tabs.activity') }} />
+      <Tab.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ title: t('tabs.activity') }}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} options={{ title: t('tabs.profile') }} />
     </Tab.Navigator>
   );

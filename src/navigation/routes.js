@@ -42,7 +42,9 @@ export function createLinking(apiUrl) {
       // A screen opened by a link on a cold start then has the tabs to go back to.
       initialRouteName: 'Tabs',
       screens: {
-        Tabs: { screens: { Initiatives: '', News: 'news', Activity: 'activity', Profile: 'profile' } },
+        Tabs: {
+          screens: { Initiatives: '', News: 'news', Activity: 'activity', Profile: 'profile' },
+        },
         ...Object.fromEntries(linkedScreens.map((screen) => [screen.name, screen.path])),
       },
     },

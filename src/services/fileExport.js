@@ -12,7 +12,9 @@ export const fileExport = {
     }
     exportDirectory.create();
 
-    const file = await File.downloadFileAsync(url, new File(exportDirectory, fileName), { headers });
+    const file = await File.downloadFileAsync(url, new File(exportDirectory, fileName), {
+      headers,
+    });
     await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 };

@@ -1,6 +1,11 @@
 import { create } from 'zustand';
 
-export const useSnackbarStore = create(() => ({ id: 0, message: '', action: null, visible: false }));
+export const useSnackbarStore = create(() => ({
+  id: 0,
+  message: '',
+  action: null,
+  visible: false,
+}));
 
 /**
  * Shows a short message above the bottom bar, in place of any current one.

@@ -12,7 +12,9 @@ const DATE_PATTERNS = {
 };
 
 function formatWithPattern(instant, patternName) {
-  return toRigaTime(instant).locale(i18n.language).format(DATE_PATTERNS[i18n.language][patternName]);
+  return toRigaTime(instant)
+    .locale(i18n.language)
+    .format(DATE_PATTERNS[i18n.language][patternName]);
 }
 
 /** `10.01.2027`, `10 Jan 2027` */

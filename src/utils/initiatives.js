@@ -52,5 +52,7 @@ export function formatTimeLeft(initiative, now) {
   if (!isOpenForSigning(initiative, now) || dayCount > COUNTDOWN_DAY_COUNT) {
     return formatCollectionDate(initiative, now);
   }
-  return dayCount === 0 ? i18n.t('initiative.lastDay') : i18n.t('initiative.daysLeft', { count: dayCount });
+  return dayCount === 0
+    ? i18n.t('initiative.lastDay')
+    : i18n.t('initiative.daysLeft', { count: dayCount });
 }

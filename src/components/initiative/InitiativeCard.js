@@ -33,7 +33,9 @@ export const InitiativeCard = memo(function InitiativeCard({
   return (
     <Card onPress={onPress === undefined ? openDetail : onPress} style={styles.card}>
       <InitiativeMeta initiative={initiative} badge={badge} />
-      <AppText variant="cardTitle">{isRemoved ? t('initiative.removedTitle') : initiative.title}</AppText>
+      <AppText variant="cardTitle">
+        {isRemoved ? t('initiative.removedTitle') : initiative.title}
+      </AppText>
       {!isRemoved && <SignatureProgress initiative={initiative} detail={detail} />}
       {children}
     </Card>

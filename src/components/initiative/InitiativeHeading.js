@@ -20,7 +20,11 @@ export function InitiativeHeading({ initiative, detail, badge }) {
 
   return (
     <View style={styles.heading}>
-      <InitiativeMeta initiative={initiative} detail={detail ?? (topic && t(`topic.${topic}`))} badge={badge} />
+      <InitiativeMeta
+        initiative={initiative}
+        detail={detail ?? (topic && t(`topic.${topic}`))}
+        badge={badge}
+      />
       <AppText variant="heading" selectable>
         {title}
       </AppText>

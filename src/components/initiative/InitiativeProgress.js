@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { formatNumber } from '../../utils/format';
-import { formatCollectionDate, formatMissingSignatures, getProgressColor } from '../../utils/initiatives';
+import {
+  formatCollectionDate,
+  formatMissingSignatures,
+  getProgressColor,
+} from '../../utils/initiatives';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
@@ -59,5 +63,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.SM,
   },
-  count: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  count: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
 });

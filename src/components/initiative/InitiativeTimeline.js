@@ -25,7 +25,8 @@ export function InitiativeTimeline({ initiative, getNote = (event) => event.note
   const pastSteps = initiative.timeline.map((event) => ({
     label: getLabel(event.kind),
     // An expiry occurs at the exclusive deadline, and screens show the last signable day.
-    detail: event.kind === 'expired' ? formatDeadline(event.occurred_at) : formatDate(event.occurred_at),
+    detail:
+      event.kind === 'expired' ? formatDeadline(event.occurred_at) : formatDate(event.occurred_at),
     note: getNote(event),
     state: STOPPED_KINDS.includes(event.kind) ? 'stopped' : 'done',
   }));

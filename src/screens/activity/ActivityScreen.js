@@ -21,7 +21,10 @@ export function ActivityScreen({ navigation, route }) {
   if (!isSignedIn) {
     return (
       <ScrollContent>
-        <SignedOutState title={t('activity.signedOutTitle')} message={t('activity.signedOutMessage')} />
+        <SignedOutState
+          title={t('activity.signedOutTitle')}
+          message={t('activity.signedOutMessage')}
+        />
       </ScrollContent>
     );
   }

@@ -9,6 +9,9 @@ export function EmptyActivity(emptyStateProps) {
   const navigation = useNavigation();
 
   return (
-    <EmptyState action={{ label: t('activity.browse'), onPress: () => navigation.navigate('Initiatives') }} {...emptyStateProps} />
+    <EmptyState
+      action={{ label: t('activity.browse'), onPress: () => navigation.navigate('Initiatives') }}
+      {...emptyStateProps}
+    />
   );
 }

@@ -12,7 +12,13 @@ export function FollowingList() {
     <QueryList
       query={followedQuery}
       renderItem={({ item }) => <InitiativeCard initiative={item} />}
-      empty={<EmptyActivity icon="bell-outline" title={t('activity.noFollowsTitle')} message={t('activity.noFollowsMessage')} />}
+      empty={
+        <EmptyActivity
+          icon="bell-outline"
+          title={t('activity.noFollowsTitle')}
+          message={t('activity.noFollowsMessage')}
+        />
+      }
     />
   );
 }

@@ -31,7 +31,13 @@ export function SignedList() {
     <QueryList
       query={signedQuery}
       renderItem={({ item }) => <SignedCard initiative={item} />}
-      empty={<EmptyActivity icon="draw" title={t('activity.noSignaturesTitle')} message={t('activity.noSignaturesMessage')} />}
+      empty={
+        <EmptyActivity
+          icon="draw"
+          title={t('activity.noSignaturesTitle')}
+          message={t('activity.noSignaturesMessage')}
+        />
+      }
     />
   );
 }

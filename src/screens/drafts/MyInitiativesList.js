@@ -13,7 +13,10 @@ export function MyInitiativesList() {
       <EmptyState
         icon="lightbulb-outline"
         title={t('activity.segments.mine')}
-        action={{ label: t('initiativeList.start'), onPress: () => navigation.navigate('DraftWizard') }}
+        action={{
+          label: t('initiativeList.start'),
+          onPress: () => navigation.navigate('DraftWizard'),
+        }}
       />
     </ScrollContent>
   );

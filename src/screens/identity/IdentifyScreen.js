@@ -32,7 +32,9 @@ function MethodRow({ method, ...rowProps }) {
       subtitle={wasUsedLast ? t('identity.usedLastTime') : description}
       icon="shield-check"
       tone="info"
-      leading={isBank ? <Monogram letters={name.slice(0, 2)} fill={BANK_COLORS[method]} /> : undefined}
+      leading={
+        isBank ? <Monogram letters={name.slice(0, 2)} fill={BANK_COLORS[method]} /> : undefined
+      }
       {...rowProps}
     />
   );
@@ -44,8 +46,12 @@ function MethodList({ methods, renderMethod }) {
 
   return (
     <>
-      {methods.includes(ESIGN_METHOD) && <RowGroup title={t('identity.esignSection')}>{renderMethod(ESIGN_METHOD)}</RowGroup>}
-      {bankMethods.length > 0 && <RowGroup title={t('identity.bankSection')}>{bankMethods.map(renderMethod)}</RowGroup>}
+      {methods.includes(ESIGN_METHOD) && (
+        <RowGroup title={t('identity.esignSection')}>{renderMethod(ESIGN_METHOD)}</RowGroup>
+      )}
+      {bankMethods.length > 0 && (
+        <RowGroup title={t('identity.bankSection')}>{bankMethods.map(renderMethod)}</RowGroup>
+      )}
       <Footnote icon="lock-outline">{t('identity.privacyNote')}</Footnote>
     </>
   );
@@ -85,9 +91,13 @@ export function IdentifyScreen({ navigation, route }) {
       <AppText variant="bodySmall" color="textSecondary">
         {t('identity.introduction')}
       </AppText>
-      {!isOnline && configQuery.data && <Notice tone="neutral" title={t('common.needsConnection')} />}
+      {!isOnline && configQuery.data && (
+        <Notice tone="neutral" title={t('common.needsConnection')} />
+      )}
       <QueryContent query={configQuery} skeleton={<ListSkeleton count={2} />}>
-        {(config) => <MethodList methods={config.identification_methods} renderMethod={renderMethod} />}
+        {(config) => (
+          <MethodList methods={config.identification_methods} renderMethod={renderMethod} />
+        )}
       </QueryContent>
     </Screen>
   );

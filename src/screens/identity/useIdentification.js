@@ -8,13 +8,21 @@ import { startSession } from '../../stores/sessionStore';
 import { setLastIdentificationMethod } from '../../stores/settingsStore';
 import { createPkcePair } from '../../utils/pkce';
 import { showCancelled, showFailed, showIdentified } from './identificationOutcome';
-import { claimPendingIdentification, hasPendingIdentification, savePendingIdentification } from './pendingIdentification';
+import {
+  claimPendingIdentification,
+  hasPendingIdentification,
+  savePendingIdentification,
+} from './pendingIdentification';
 
 const IDENTIFICATION_MUTATION_KEY = ['identification'];
 
 async function exchangeCode({ sessionId, codeVerifier, next }, authorizationCode) {
   try {
-    const { token, user } = await exchangeAuthorizationCode({ sessionId, authorizationCode, codeVerifier });
+    const { token, user } = await exchangeAuthorizationCode({
+      sessionId,
+      authorizationCode,
+      codeVerifier,
+    });
     startSession({ token, user });
     setLastIdentificationMethod(user.id_method);
     showIdentified(user, next);
@@ -44,7 +52,11 @@ async function completeIdentification(secureStorage, returnLink) {
 
 async function runIdentification({ authBrowser, secureStorage }, method, next) {
   const { codeVerifier, codeChallenge } = await createPkcePair();
-  const session = await createIdentitySession({ method, codeChallenge, returnUrl: authBrowser.returnUrl });
+  const session = await createIdentitySession({
+    method,
+    codeChallenge,
+    returnUrl: authBrowser.returnUrl,
+  });
   await savePendingIdentification(secureStorage, { sessionId: session.id, codeVerifier, next });
 
   const result = await authBrowser.open(session.provider_url);

@@ -16,9 +16,18 @@ function createOptions(t) {
     })),
     topic: [
       { value: null, label: t('filters.allTopics'), icon: 'view-grid-outline' },
-      ...TOPICS.map((topic) => ({ value: topic, label: t(`topic.${topic}`), icon: TOPIC_ICONS[topic], tone: topic })),
+      ...TOPICS.map((topic) => ({
+        value: topic,
+        label: t(`topic.${topic}`),
+        icon: TOPIC_ICONS[topic],
+        tone: topic,
+      })),
     ],
-    sort: Object.entries(SORT_ICONS).map(([sort, icon]) => ({ value: sort, label: t(`filters.sorts.${sort}`), icon })),
+    sort: Object.entries(SORT_ICONS).map(([sort, icon]) => ({
+      value: sort,
+      label: t(`filters.sorts.${sort}`),
+      icon,
+    })),
   };
 }
 
@@ -33,9 +42,21 @@ export function FilterChips({ filters, onChange }) {
   const targetLabel = filters.municipality?.name ?? t(`filters.targets.${filters.targetType}`);
   const chips = [
     { name: 'status', value: getOptionLabel('status'), selected: filters.status !== 'all' },
-    { name: 'target', value: filters.targetType && targetLabel, selected: filters.targetType !== null },
-    { name: 'topic', value: filters.topic && getOptionLabel('topic'), selected: filters.topic !== null },
-    { name: 'sort', value: getOptionLabel('sort'), selected: filters.sort !== DEFAULT_FILTERS.sort },
+    {
+      name: 'target',
+      value: filters.targetType && targetLabel,
+      selected: filters.targetType !== null,
+    },
+    {
+      name: 'topic',
+      value: filters.topic && getOptionLabel('topic'),
+      selected: filters.topic !== null,
+    },
+    {
+      name: 'sort',
+      value: getOptionLabel('sort'),
+      selected: filters.sort !== DEFAULT_FILTERS.sort,
+    },
   ];
 
   function openSheet(name) {
@@ -68,7 +89,12 @@ export function FilterChips({ filters, onChange }) {
           onDismiss={closeSheet}
         />
       ))}
-      <TargetFilterSheet visible={openSheetName === 'target'} filters={filters} onChange={onChange} onDismiss={closeSheet} />
+      <TargetFilterSheet
+        visible={openSheetName === 'target'}
+        filters={filters}
+        onChange={onChange}
+        onDismiss={closeSheet}
+      />
     </>
   );
 }

@@ -38,7 +38,13 @@ function RemovalNotice({ initiative }) {
   const { t } = useTranslation();
   const removal = initiative.timeline.find((event) => event.kind === 'removed');
 
-  return <EmptyState icon="eye-off-outline" title={t('initiative.removedTitle')} message={removal?.note} />;
+  return (
+    <EmptyState
+      icon="eye-off-outline"
+      title={t('initiative.removedTitle')}
+      message={removal?.note}
+    />
+  );
 }
 
 export function InitiativeDetailScreen({ route }) {

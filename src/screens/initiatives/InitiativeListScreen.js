@@ -52,7 +52,11 @@ export function InitiativeListScreen({ navigation }) {
 
   function renderInitiative({ item: initiative, index }) {
     const isTrending = index === 0 && isTrendingList(params) && initiative.trending_score > 0;
-    return isTrending ? <TrendingCard initiative={initiative} /> : <InitiativeCard initiative={initiative} />;
+    return isTrending ? (
+      <TrendingCard initiative={initiative} />
+    ) : (
+      <InitiativeCard initiative={initiative} />
+    );
   }
 
   return (
@@ -62,14 +66,29 @@ export function InitiativeListScreen({ navigation }) {
         renderItem={renderInitiative}
         header={
           <View style={styles.header}>
-            <SearchField label={t('initiativeList.search')} value={search} onChangeText={setSearch} />
-            <FilterChips filters={filters} onChange={(changes) => setFilters({ ...filters, ...changes })} />
+            <SearchField
+              label={t('initiativeList.search')}
+              value={search}
+              onChangeText={setSearch}
+            />
+            <FilterChips
+              filters={filters}
+              onChange={(changes) => setFilters({ ...filters, ...changes })}
+            />
           </View>
         }
-        empty={<EmptyList canClearFilters={hasCustomFilters(params)} onClearFilters={clearFilters} onStart={openWizard} />}
+        empty={
+          <EmptyList
+            canClearFilters={hasCustomFilters(params)}
+            onClearFilters={clearFilters}
+            onStart={openWizard}
+          />
+        }
         contentContainerStyle={hasInitiatives && styles.listContent}
       />
-      {hasInitiatives && <FloatingButton icon="plus" label={t('initiativeList.create')} onPress={openWizard} />}
+      {hasInitiatives && (
+        <FloatingButton icon="plus" label={t('initiativeList.create')} onPress={openWizard} />
+      )}
     </View>
   );
 }

@@ -11,7 +11,9 @@ export function TrendingCard({ initiative }) {
   const navigation = useNavigation();
 
   return (
-    <HeroCard onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}>
+    <HeroCard
+      onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
+    >
       <View style={styles.label}>
         <Icon name="trending-up" size={16} color="onFill" style={styles.icon} />
         <AppText variant="captionStrong" color="onFill" style={styles.labelText}>

@@ -1,4 +1,12 @@
-export const STATUS_FILTERS = ['collecting', 'threshold_reached', 'submitted', 'accepted', 'declined', 'expired', 'all'];
+export const STATUS_FILTERS = [
+  'collecting',
+  'threshold_reached',
+  'submitted',
+  'accepted',
+  'declined',
+  'expired',
+  'all',
+];
 
 export const SORT_ICONS = {
   trending: 'trending-up',
@@ -29,7 +37,10 @@ export function toListParams({ status, targetType, municipality, topic, sort }, 
 
 /** Reports whether `params` select other initiatives than the default list. Order does not count. */
 export function hasCustomFilters(params) {
-  return params.status !== DEFAULT_FILTERS.status || Boolean(params.target_type || params.topic || params.search);
+  return (
+    params.status !== DEFAULT_FILTERS.status ||
+    Boolean(params.target_type || params.topic || params.search)
+  );
 }
 
 /** Reports whether the first result of `params` is the open initiative most signed this week. */

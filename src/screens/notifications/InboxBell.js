@@ -8,5 +8,11 @@ export function InboxBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  return <IconButton icon="bell-outline" label={t('common.notifications')} onPress={() => navigation.navigate('Inbox')} />;
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={t('common.notifications')}
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
 }

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../../api/session';
-import { Button, KeyValueRow, ListRow, Monogram, OptionSheet, RowGroup, ScrollContent } from '../../components';
+import {
+  Button,
+  KeyValueRow,
+  ListRow,
+  Monogram,
+  OptionSheet,
+  RowGroup,
+  ScrollContent,
+} from '../../components';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { setLanguage } from '../../stores/settingsStore';
@@ -37,7 +45,12 @@ export function ProfileScreen() {
         />
       </RowGroup>
       {user ? (
-        <Button variant="outline" label={t('common.signOut')} loading={signOut.isPending} onPress={() => signOut.mutate()} />
+        <Button
+          variant="outline"
+          label={t('common.signOut')}
+          loading={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
       ) : (
         <Button label={t('common.identify')} onPress={() => navigation.navigate('Identify')} />
       )}

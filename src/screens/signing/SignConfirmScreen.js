@@ -26,7 +26,10 @@ export function SignConfirmScreen({ navigation, route }) {
   function handleConfirm(affirmations) {
     sign.mutate(affirmations, {
       onSuccess: (signature) =>
-        navigation.replace('SignSuccess', { initiativeId, signatureNumber: signature.signature_count }),
+        navigation.replace('SignSuccess', {
+          initiativeId,
+          signatureNumber: signature.signature_count,
+        }),
     });
   }
 
@@ -44,7 +47,14 @@ export function SignConfirmScreen({ navigation, route }) {
     return <SignRefusal initiative={initiative} refusalCode="session_expired" />;
   }
   if (status.refusal_code && !isSigning) {
-    return <SignRefusal initiative={initiative} user={user} refusalCode={status.refusal_code} signedAt={status.signed_at} />;
+    return (
+      <SignRefusal
+        initiative={initiative}
+        user={user}
+        refusalCode={status.refusal_code}
+        signedAt={status.signed_at}
+      />
+    );
   }
   return (
     <SignForm

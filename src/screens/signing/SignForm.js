@@ -2,7 +2,15 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/ApiError';
-import { CheckboxRow, FieldError, Footnote, Notice, OnlineButton, RowGroup, Screen } from '../../components';
+import {
+  CheckboxRow,
+  FieldError,
+  Footnote,
+  Notice,
+  OnlineButton,
+  RowGroup,
+  Screen,
+} from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { InitiativeTitleCard } from './InitiativeTitleCard';
 import { SignerSummary } from './SignerSummary';
@@ -20,7 +28,9 @@ export function SignForm({ initiative, user, requiredAffirmations, isSigning, er
 
   const statementNames = getStatementNames(requiredAffirmations);
   const areAllChecked = statementNames.every((name) => checkedByName[name]);
-  const provenRequirements = getRequirements(initiative).filter((name) => !requiredAffirmations.includes(name));
+  const provenRequirements = getRequirements(initiative).filter(
+    (name) => !requiredAffirmations.includes(name),
+  );
 
   function handleConfirmPress() {
     setHasTriedToConfirm(true);
@@ -33,7 +43,9 @@ export function SignForm({ initiative, user, requiredAffirmations, isSigning, er
 
   const footer = (
     <>
-      <FieldError message={hasTriedToConfirm && !areAllChecked && t('signing.affirmationRequired')} />
+      <FieldError
+        message={hasTriedToConfirm && !areAllChecked && t('signing.affirmationRequired')}
+      />
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       <OnlineButton
         label={t(error?.status === null ? 'common.retry' : 'signing.confirm')}
@@ -54,7 +66,9 @@ export function SignForm({ initiative, user, requiredAffirmations, isSigning, er
           {statementNames.map((name) => (
             <CheckboxRow
               key={name}
-              label={t(`signing.statements.${name}`, { municipality: initiative.municipality_name })}
+              label={t(`signing.statements.${name}`, {
+                municipality: initiative.municipality_name,
+              })}
               checked={Boolean(checkedByName[name])}
               invalid={hasTriedToConfirm}
               disabled={isSigning}

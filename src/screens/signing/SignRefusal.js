@@ -15,7 +15,9 @@ export function SignRefusal({ initiative, user, refusalCode, signedAt }) {
   const hasSessionExpired = refusalCode === 'session_expired';
 
   function identifyAgain() {
-    navigation.replace('Identify', { next: { name: 'SignConfirm', params: { initiativeId: initiative.id } } });
+    navigation.replace('Identify', {
+      next: { name: 'SignConfirm', params: { initiativeId: initiative.id } },
+    });
   }
 
   const footer = hasSessionExpired ? (
@@ -23,13 +25,19 @@ export function SignRefusal({ initiative, user, refusalCode, signedAt }) {
   ) : (
     <>
       {signedAt && <SignedButton signedAt={signedAt} />}
-      <Button variant="outline" label={t('signing.backToInitiative')} onPress={() => navigation.popTo('InitiativeDetail', { initiativeId: initiative.id })} />
+      <Button
+        variant="outline"
+        label={t('signing.backToInitiative')}
+        onPress={() => navigation.popTo('InitiativeDetail', { initiativeId: initiative.id })}
+      />
     </>
   );
 
   return (
     <Screen title={t('signing.confirmTitle')} footer={footer}>
-      {!hasSessionExpired && <Notice tone="success" title={t('identity.identifiedAs', { name: user.full_name })} />}
+      {!hasSessionExpired && (
+        <Notice tone="success" title={t('identity.identifiedAs', { name: user.full_name })} />
+      )}
       <InitiativeTitleCard initiative={initiative} />
       <Notice
         tone={REFUSAL_TONES[refusalCode] ?? 'error'}

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { useInitiative } from '../../api/initiatives';
-import { Badge, Button, Celebration, InitiativeCard, ListRow, RowGroup, Screen } from '../../components';
+import {
+  Badge,
+  Button,
+  Celebration,
+  InitiativeCard,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../../components';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { formatMissingSignatures } from '../../utils/initiatives';
 import { getFirstName } from '../../utils/text';
@@ -29,7 +37,11 @@ export function SignSuccessScreen({ navigation, route }) {
   return (
     <Screen leading="none" footer={footer}>
       <Celebration
-        title={user ? t('signing.thankYouByName', { name: getFirstName(user.full_name) }) : t('signing.thankYou')}
+        title={
+          user
+            ? t('signing.thankYouByName', { name: getFirstName(user.full_name) })
+            : t('signing.thankYou')
+        }
         message={t('signing.signatureNumber', { signatureNumber })}
       />
       {initiative && (

@@ -7,5 +7,12 @@ import { formatDate } from '../../utils/format';
 export function SignedButton({ signedAt }) {
   const { t } = useTranslation();
 
-  return <Button variant="success" icon="check-circle" label={t('signing.signedOn', { date: formatDate(signedAt) })} disabled />;
+  return (
+    <Button
+      variant="success"
+      icon="check-circle"
+      label={t('signing.signedOn', { date: formatDate(signedAt) })}
+      disabled
+    />
+  );
 }

@@ -9,9 +9,17 @@ export function SignerSummary({ user, provenRequirements }) {
   return (
     <RowGroup>
       <KeyValueRow label={t('signing.signer')} value={user.full_name} />
-      <KeyValueRow label={t('signing.identifiedWith')} value={t(`identificationMethod.${user.id_method}`)} />
+      <KeyValueRow
+        label={t('signing.identifiedWith')}
+        value={t(`identificationMethod.${user.id_method}`)}
+      />
       {provenRequirements.map((name) => (
-        <KeyValueRow key={name} label={t(`signing.requirements.${name}`)} icon="check-circle" value={t('signing.confirmed')} />
+        <KeyValueRow
+          key={name}
+          label={t(`signing.requirements.${name}`)}
+          icon="check-circle"
+          value={t('signing.confirmed')}
+        />
       ))}
     </RowGroup>
   );

@@ -5,7 +5,9 @@ const SIGNING_WINDOW_MINUTES = 10;
 
 /** Returns the requirements that a signer of `initiative` must meet. */
 export function getRequirements(initiative) {
-  return initiative.target_type === 'municipality' ? ['age', 'citizenship', 'residency'] : ['age', 'citizenship'];
+  return initiative.target_type === 'municipality'
+    ? ['age', 'citizenship', 'residency']
+    : ['age', 'citizenship'];
 }
 
 /**
