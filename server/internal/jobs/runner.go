@@ -12,7 +12,14 @@ import (
 	"rosini.lv/server/internal/database"
 )
 
+// Deliveries have queues of their own, so that a hanging gateway or SMTP server blocks no other job.
 const (
+	PushQueue  = "push"
+	EmailQueue = "email"
+)
+
+const (
+	// maxWorkers applies to each queue.
 	maxWorkers      = 4
 	maxTaskAttempts = 5
 	jobTimeout      = 4 * time.Minute
@@ -32,7 +39,11 @@ func NewRunner(db *database.DB, registry *Registry, logger *slog.Logger) (*Runne
 		}, &river.PeriodicJobOpts{RunOnStart: true})
 	}
 	runner, err := river.NewClient(riverpgxv5.New(db.Pool), &river.Config{
-		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxWorkers}},
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault: {MaxWorkers: maxWorkers},
+			PushQueue:          {MaxWorkers: maxWorkers},
+			EmailQueue:         {MaxWorkers: maxWorkers},
+		},
 		Workers:              registry.workers,
 		PeriodicJobs:         periodicJobs,
 		JobTimeout:           jobTimeout,
