@@ -33,3 +33,7 @@ sql:
             go_type: { import: time, type: Time, pointer: true }
           - column: initiative_summaries.municipality_name
             go_type: { type: string, pointer: true }
+          - column: authored_initiatives.municipality_name
+            go_type: { type: string, pointer: true }
+          - column: authored_initiatives.current_display_name
+            go_type: { type: string, pointer: true }

@@ -12,9 +12,36 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Refused' }
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the profile
+      tags: [account]
+      security: [bearerAuth: []]
+      x-rate-limit: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProfileUpdate' }
+      responses:
+        '200':
+          description: The changed user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Refused' }
 
 components:
   schemas:
+    ProfileUpdate:
+      description: An absent field keeps its value.
+      type: object
+      properties:
+        display_name:
+          type: string
+          description: 2 to 60 characters. It is public on the initiatives that are published from now on.
+        language: { $ref: '#/components/schemas/Language' }
+
     User:
       type: object
       required:

@@ -76,6 +76,8 @@ func (a *App) initialize(ctx context.Context) (err error) {
 
 	a.addIdentity()
 	a.addInitiatives()
+	a.addDrafts()
+	a.addAccount()
 
 	a.Handler, err = httpapi.NewRouter(a.Services, httpapi.RouterOptions{
 		ResolvePublicURL: a.dependencies.ResolvePublicURL,

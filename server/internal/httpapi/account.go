@@ -3,12 +3,28 @@ package httpapi
 import (
 	"context"
 
+	"rosini.lv/server/internal/account"
+	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/identity"
 )
 
 // GetCurrentUser implements GET /me.
 func (h *Handlers) GetCurrentUser(ctx context.Context, _ GetCurrentUserRequestObject) (GetCurrentUserResponseObject, error) {
 	return GetCurrentUser200JSONResponse(convertUser(getSession(ctx))), nil
+}
+
+// UpdateCurrentUser implements PATCH /me.
+func (h *Handlers) UpdateCurrentUser(ctx context.Context, request UpdateCurrentUserRequestObject) (UpdateCurrentUserResponseObject, error) {
+	session := getSession(ctx)
+	user, err := h.Accounts.UpdateProfile(ctx, session.UserID, account.ProfileUpdate{
+		DisplayName: request.Body.DisplayName,
+		Language:    (*database.Language)(request.Body.Language),
+	})
+	if err != nil {
+		return nil, err
+	}
+	session.User = user
+	return UpdateCurrentUser200JSONResponse(convertUser(session)), nil
 }
 
 func convertUser(session identity.Session) User {

@@ -5,7 +5,9 @@ package httpapi
 import (
 	"log/slog"
 
+	"rosini.lv/server/internal/account"
 	"rosini.lv/server/internal/database"
+	"rosini.lv/server/internal/draft"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/signature"
@@ -18,6 +20,8 @@ type Handlers struct {
 	Identity    *identity.Service
 	Initiatives *initiative.Service
 	Signatures  *signature.Service
+	Drafts      *draft.Service
+	Accounts    *account.Service
 }
 
 var _ StrictServerInterface = (*Handlers)(nil)

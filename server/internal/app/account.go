@@ -1,0 +1,7 @@
+package app
+
+import "rosini.lv/server/internal/account"
+
+func (a *App) addAccount() {
+	a.Services.Accounts = &account.Service{DB: a.DB}
+}
