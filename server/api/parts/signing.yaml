@@ -79,11 +79,12 @@ components:
 
     SigningStatus:
       type: object
-      required: [signed_at, receipt_code, is_following, refusal_code, required_affirmations]
+      required: [signed_at, receipt_code, is_following, is_author, refusal_code, required_affirmations]
       properties:
         signed_at: { type: string, format: date-time, nullable: true }
         receipt_code: { type: string, nullable: true }
         is_following: { type: boolean }
+        is_author: { type: boolean }
         refusal_code:
           type: string
           nullable: true

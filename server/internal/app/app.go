@@ -76,6 +76,7 @@ func (a *App) initialize(ctx context.Context) (err error) {
 
 	a.addIdentity()
 	a.addInitiatives()
+	a.addCampaign()
 	a.addDrafts()
 	a.addAccount()
 

@@ -10,6 +10,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"rosini.lv/server/internal/identity"
+	"rosini.lv/server/internal/sharepage"
 )
 
 // minimumDatabaseConnections leaves connections for reads while signing and jobs hold all of theirs.
@@ -26,6 +27,8 @@ type Config struct {
 	HashKey                identity.HashKey     `env:"PERSONAL_CODE_HASH_KEY,required,notEmpty"`
 	HandoverKey            identity.HandoverKey `env:"HANDOVER_PUBLIC_KEY,required,notEmpty"`
 	IdentityReturnURLs     []string             `env:"IDENTITY_RETURN_URLS" envDefault:"rosini://identity"`
+	LiveMaxConnections     int                  `env:"LIVE_MAX_CONNECTIONS" envDefault:"15000"`
+	AppLinks               sharepage.AppLinks
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 
 	"rosini.lv/server/internal/jobs"
@@ -40,6 +41,13 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	if err := runner.Start(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("start job runner: %w", err)
 	}
+
+	// Server.Shutdown does not close WebSockets, so the hub does when liveCtx ends.
+	liveCtx, stopLiveCounts := context.WithCancel(ctx)
+	var liveCounts sync.WaitGroup
+	liveCounts.Go(func() { a.Services.LiveCounts.Run(liveCtx) })
+	defer liveCounts.Wait()
+	defer stopLiveCounts()
 
 	server := &http.Server{
 		Handler:           a.Handler,

@@ -6,10 +6,13 @@ import (
 	"log/slog"
 
 	"rosini.lv/server/internal/account"
+	"rosini.lv/server/internal/campaign"
 	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/draft"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
+	"rosini.lv/server/internal/livecount"
+	"rosini.lv/server/internal/sharepage"
 	"rosini.lv/server/internal/signature"
 )
 
@@ -20,6 +23,9 @@ type Handlers struct {
 	Identity    *identity.Service
 	Initiatives *initiative.Service
 	Signatures  *signature.Service
+	Campaigns   *campaign.Service
+	LiveCounts  *livecount.Hub
+	SharePages  *sharepage.Service
 	Drafts      *draft.Service
 	Accounts    *account.Service
 }

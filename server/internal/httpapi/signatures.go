@@ -23,6 +23,7 @@ func (h *Handlers) GetSigningStatus(ctx context.Context, request GetSigningStatu
 		SignedAt:             status.SignedAt,
 		ReceiptCode:          status.ReceiptCode,
 		IsFollowing:          status.IsFollowing,
+		IsAuthor:             status.IsAuthor,
 		RefusalCode:          status.RefusalCode,
 		RequiredAffirmations: convertStrings[Affirmation](status.RequiredAffirmations),
 	}, nil

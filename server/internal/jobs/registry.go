@@ -13,10 +13,11 @@ import (
 )
 
 // Nightly is the schedule of the tasks that run once a day, just after the deadlines of midnight in Riga.
-var Nightly = mustParseSchedule("CRON_TZ=" + calendar.Riga.String() + " 5 0 * * *")
+var Nightly = RepeatDailyAt(0, 5)
 
-func mustParseSchedule(specification string) cron.Schedule {
-	schedule, err := cron.ParseStandard(specification)
+// RepeatDailyAt returns a schedule for a time of day in Riga. It panics if hour or minute is out of range.
+func RepeatDailyAt(hour, minute int) cron.Schedule {
+	schedule, err := cron.ParseStandard(fmt.Sprintf("CRON_TZ=%s %d %d * * *", calendar.Riga, minute, hour))
 	if err != nil {
 		panic(err)
 	}

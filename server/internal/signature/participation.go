@@ -19,6 +19,7 @@ type SigningStatus struct {
 	SignedAt    *time.Time
 	ReceiptCode *string
 	IsFollowing bool
+	IsAuthor    bool
 	// RefusalCode is the code with which CreateSignature would refuse, or nil.
 	RefusalCode          *string
 	RequiredAffirmations []string
@@ -39,7 +40,7 @@ func (s *Service) GetSigningStatus(ctx context.Context, session identity.Session
 		return SigningStatus{}, fmt.Errorf("get participation in initiative %s: %w", initiativeID, database.RefuseIfNoRows(err))
 	}
 
-	status := SigningStatus{SignedAt: row.SignedAt, ReceiptCode: row.ReceiptCode, IsFollowing: row.IsFollowing}
+	status := SigningStatus{SignedAt: row.SignedAt, ReceiptCode: row.ReceiptCode, IsFollowing: row.IsFollowing, IsAuthor: row.IsAuthor}
 	if row.SignedAt != nil {
 		status.RefusalCode = &ErrDuplicate.Code
 		return status, nil

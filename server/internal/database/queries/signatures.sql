@@ -5,7 +5,10 @@ SELECT
     signatures.receipt_code,
     EXISTS (
         SELECT FROM follows WHERE follows.initiative_id = initiative_summaries.id AND follows.user_id = @user_id
-    ) AS is_following
+    ) AS is_following,
+    EXISTS (
+        SELECT FROM initiatives WHERE initiatives.id = initiative_summaries.id AND initiatives.author_id = @user_id
+    ) AS is_author
 FROM initiative_summaries
 LEFT JOIN signatures
     ON signatures.initiative_id = initiative_summaries.id AND signatures.personal_code_hash = @personal_code_hash
