@@ -24,7 +24,7 @@ const CONFETTI_PIECES = Array.from({ length: 30 }, (_, index) => ({
   left: `${2 + 94 * ((index * 0.7549) % 1)}%`,
   fallDistance: (STAGE_HEIGHT - 24) * ((0.1 + index * 0.5698) % 1),
   rotation: 180 + ((index * 67) % 360),
-  color: CONFETTI_COLORS[index % CONFETTI_COLORS.length],
+  color: CONFETTI_COLORS[Math.floor(index / 3) % CONFETTI_COLORS.length],
 }));
 
 function ConfettiPiece({ piece, progress }) {

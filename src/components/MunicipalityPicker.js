@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMunicipalities } from '../api/platform';
 import { SPACING } from '../constants/theme';
@@ -11,38 +11,36 @@ import { QueryContent } from './QueryContent';
 import { RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
 
-function MunicipalityList({ selectedId, showThresholds, header, onSelect }) {
+function MunicipalityRows({ municipalities, selectedId, showThresholds, onSelect }) {
   const { t } = useTranslation();
-  const municipalitiesQuery = useMunicipalities();
-  const [search, setSearch] = useState('');
 
-  function renderMunicipality({ item: municipality }) {
+  if (municipalities.length === 0) {
     return (
-      <RadioRow
-        title={municipality.name}
-        subtitle={
-          showThresholds &&
-          t('municipalityPicker.threshold', { count: municipality.signature_threshold })
-        }
-        selected={municipality.id === selectedId}
-        onPress={() => onSelect(municipality)}
+      <EmptyState
+        icon="map-search-outline"
+        title={t('municipalityPicker.emptyTitle')}
+        message={t('municipalityPicker.emptyMessage')}
       />
     );
   }
+  return municipalities.map((municipality) => (
+    <RadioRow
+      key={municipality.id}
+      title={municipality.name}
+      subtitle={
+        showThresholds &&
+        t('municipalityPicker.threshold', { count: municipality.signature_threshold })
+      }
+      selected={municipality.id === selectedId}
+      onPress={() => onSelect(municipality)}
+    />
+  ));
+}
 
-  const placeholder = (
-    <View>
-      <QueryContent query={municipalitiesQuery}>
-        {() => (
-          <EmptyState
-            icon="map-search-outline"
-            title={t('municipalityPicker.emptyTitle')}
-            message={t('municipalityPicker.emptyMessage')}
-          />
-        )}
-      </QueryContent>
-    </View>
-  );
+function MunicipalityList({ header, ...rowProps }) {
+  const { t } = useTranslation();
+  const municipalitiesQuery = useMunicipalities();
+  const [search, setSearch] = useState('');
 
   return (
     <>
@@ -53,15 +51,17 @@ function MunicipalityList({ selectedId, showThresholds, header, onSelect }) {
           onChangeText={setSearch}
         />
       </View>
-      <FlatList
-        data={municipalitiesQuery.data?.filter(({ name }) => matchesSearch(name, search))}
-        renderItem={renderMunicipality}
-        initialNumToRender={16}
-        ListHeaderComponent={search === '' ? header : null}
-        ListEmptyComponent={placeholder}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+        {search === '' && header}
+        <QueryContent query={municipalitiesQuery}>
+          {(municipalities) => (
+            <MunicipalityRows
+              municipalities={municipalities.filter(({ name }) => matchesSearch(name, search))}
+              {...rowProps}
+            />
+          )}
+        </QueryContent>
+      </ScrollView>
     </>
   );
 }

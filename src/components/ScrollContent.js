@@ -9,6 +9,8 @@ export function ScrollContent({ onRefresh, contentContainerStyle, ...scrollViewP
 
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll a page that holds only text.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}

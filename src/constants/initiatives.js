@@ -26,4 +26,4 @@ export const STATUS_TONES = {
   removed: 'error',
 };
 
-export const MAX_SEARCH_LENGTH = 100;
+export const MAX_SEARCH_LENGTH = 120;

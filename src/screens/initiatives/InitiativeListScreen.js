@@ -42,7 +42,8 @@ export function InitiativeListScreen({ navigation }) {
   // Clearing the search needs no delay.
   const params = toListParams(filters, search && debouncedSearch);
   const listQuery = useInitiativeList(params);
-  const hasInitiatives = getItems(listQuery.data).length > 0;
+  // The empty state has its own button to start an initiative.
+  const isEmpty = listQuery.data !== undefined && getItems(listQuery.data).length === 0;
   const openWizard = () => navigation.navigate('DraftWizard');
 
   function clearFilters() {
@@ -84,9 +85,9 @@ export function InitiativeListScreen({ navigation }) {
             onStart={openWizard}
           />
         }
-        contentContainerStyle={hasInitiatives && styles.listContent}
+        contentContainerStyle={!isEmpty && styles.listContent}
       />
-      {hasInitiatives && (
+      {!isEmpty && (
         <FloatingButton icon="plus" label={t('initiativeList.create')} onPress={openWizard} />
       )}
     </View>
