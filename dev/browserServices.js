@@ -1,0 +1,38 @@
+import * as Clipboard from 'expo-clipboard';
+
+import { createAuthBrowser } from '../src/services/authBrowser';
+
+/** Keeps secrets in localStorage, unencrypted. */
+const secureStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
+
+/** Copies the link, because a desktop browser has no share sheet. */
+const share = {
+  async shareLink({ url }) {
+    await Clipboard.setStringAsync(url);
+  },
+};
+
+/** Saves the file as a browser download. */
+const fileExport = {
+  async exportFile({ fileName, url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};
+
+/** Creates replacements for the services whose native modules the browser preview lacks. */
+export function createBrowserServices() {
+  // A popup can only return to the origin that opened it.
+  const authBrowser = createAuthBrowser(`${location.origin}/identity`);
+  return { authBrowser, fileExport, secureStorage, share };
+}

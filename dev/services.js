@@ -1,0 +1,13 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '../src/services';
+import { getDevApiUrl } from './apiUrl';
+import { createBrowserServices } from './browserServices';
+
+/** Creates the device's own services, with replacements for what development lacks. */
+export function createDevServices() {
+  return createDeviceServices({
+    apiUrl: getDevApiUrl(),
+    ...(Platform.OS === 'web' && createBrowserServices()),
+  });
+}
