@@ -1,0 +1,11 @@
+export default function registerPlatform(api) {
+  const config = {
+    identification_methods: ['bank_1', 'bank_2', 'bank_3', 'bank_4', 'esign'],
+    stores_sealed_personal_codes: false,
+  };
+
+  api.handle('getHealth', () => ({ status: 'ok' }));
+  api.handle('getConfig', () => config);
+
+  return { config };
+}
