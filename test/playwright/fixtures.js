@@ -1,0 +1,80 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { createInstance } from 'i18next';
+
+import en from '../../src/i18n/en.json';
+import lv from '../../src/i18n/lv.json';
+import { AppPage } from './AppPage';
+import { createDatabase, dropDatabase } from './database';
+import { DevServer } from './DevServer';
+import { SCREENSHOT_DIRECTORY } from './paths';
+
+const ANIMATION_DURATION_MS = 400;
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function listAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
+}
+
+export const test = base.extend({
+  /** Whether the test's database starts with the dev server's sample data. */
+  hasSampleData: [false, { option: true }],
+  /** Extra environment variables for the dev server. */
+  serverEnvironment: [{}, { option: true }],
+
+  baseURL: async ({}, provide) => provide(process.env.PREVIEW_ORIGIN),
+
+  /** A dev server that this test alone uses, with its own database and clock. */
+  server: async ({ hasSampleData, serverEnvironment }, provide, testInfo) => {
+    const { EMPTY_TEMPLATE_DATABASE, SAMPLE_TEMPLATE_DATABASE } = process.env;
+    const templateName = hasSampleData ? SAMPLE_TEMPLATE_DATABASE : EMPTY_TEMPLATE_DATABASE;
+    const databaseName = await createDatabase(templateName);
+    const server = new DevServer(databaseName, serverEnvironment);
+    try {
+      await server.start();
+      await provide(server);
+    } finally {
+      await server.stop();
+      await dropDatabase(databaseName);
+    }
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await testInfo.attach('server.log', { body: server.log });
+    }
+  },
+
+  /** The browser preview, connected to `server`. An uncaught exception in it fails the test. */
+  app: async ({ page, server, t }, provide) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    await page.context().addInitScript((url) => (globalThis.ROSINI_API_URL = url), server.url);
+    await provide(new AppPage(page, server, t));
+    expect(pageErrors, 'uncaught exceptions in the page').toEqual([]);
+  },
+
+  /** Translates a key into the project's language, for tests that run in both languages. */
+  t: async ({ locale }, provide) => {
+    const resources = { lv: { translation: lv }, en: { translation: en } };
+    const interpolation = { escapeValue: false };
+    await provide(await createInstance().init({ lng: locale, resources, interpolation }));
+  },
+
+  /** Saves screenshots/<project>/<name>.png, and checks the screen against WCAG A and AA. */
+  capture: async ({ page }, provide, testInfo) => {
+    await provide(async (name) => {
+      // Paper animates dialogs and snackbars in JavaScript, which Playwright cannot finish early.
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
+        path: path.join(SCREENSHOT_DIRECTORY, testInfo.project.name, `${name}.png`),
+        animations: 'disabled',
+      });
+      expect.soft(await listAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
+    });
+  },
+});
+
+export { expect };
