@@ -12,6 +12,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"rosini.lv/server/dev/devserver"
+	"rosini.lv/server/dev/sampledata"
 )
 
 type settings struct {
@@ -52,5 +53,10 @@ func runServer() error {
 		return err
 	}
 	defer server.Close()
+	if devSettings.HasSampleData {
+		if err := sampledata.InsertIfEmpty(ctx, server); err != nil {
+			return err
+		}
+	}
 	return server.ListenAndServe(ctx)
 }
