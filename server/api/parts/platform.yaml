@@ -34,7 +34,7 @@ components:
   schemas:
     PublicConfig:
       type: object
-      required: [identification_methods, stores_sealed_personal_codes]
+      required: [identification_methods, stores_sealed_personal_codes, donation_methods]
       properties:
         identification_methods:
           type: array
@@ -42,3 +42,7 @@ components:
         stores_sealed_personal_codes:
           type: boolean
           description: Whether a signature keeps the personal code, encrypted for the hand-over.
+        donation_methods:
+          type: array
+          items: { $ref: '#/components/schemas/DonationMethod' }
+        bank_transfer: { $ref: '#/components/schemas/BankTransferDetails' }

@@ -10,6 +10,7 @@ import (
 
 	"rosini.lv/server/dev/fakeclock"
 	"rosini.lv/server/dev/fakeidentity"
+	"rosini.lv/server/dev/fakeprocessor"
 	"rosini.lv/server/dev/fixtures"
 	"rosini.lv/server/internal/app"
 	"rosini.lv/server/internal/httpapi"
@@ -24,6 +25,8 @@ var defaultEnvironment = map[string]string{
 	"PUBLIC_URL":             "http://localhost:8080",
 	"PERSONAL_CODE_HASH_KEY": "AAECAwQFBgcICQoLDA0ODxAREhMUFRYXGBkaGxwdHh8=",
 	"HANDOVER_PUBLIC_KEY":    "none",
+	"DONATION_RECIPIENT":     "Biedrība Rosini",
+	"DONATION_IBAN":          "LV80BANK0000435195001",
 }
 
 // Options configures a dev server.
@@ -43,10 +46,11 @@ type Options struct {
 // Server is the app with its fakes.
 type Server struct {
 	*app.App
-	Config   app.Config
-	Clock    *fakeclock.Clock
-	Provider *fakeidentity.Provider
-	Fixtures *fixtures.Factory
+	Config    app.Config
+	Clock     *fakeclock.Clock
+	Provider  *fakeidentity.Provider
+	Processor *fakeprocessor.Processor
+	Fixtures  *fixtures.Factory
 }
 
 // New builds a dev server on an existing database. The caller must call Close.
@@ -63,6 +67,7 @@ func New(ctx context.Context, options Options) (*Server, error) {
 	if server.Clock == nil {
 		server.Clock = &fakeclock.Clock{}
 	}
+	server.Processor = fakeprocessor.New(server.Clock)
 	if server.App, err = app.New(ctx, config, server.buildDependencies(options)); err != nil {
 		return nil, err
 	}
@@ -84,6 +89,7 @@ func (s *Server) buildDependencies(options Options) app.Dependencies {
 		ResolvePublicURL: func(r *http.Request) string { return "http://" + r.Host },
 		NewRateLimiter:   newUnlimitedRateLimiter,
 		Providers:        s.Provider.MapToAllMethods(),
+		Processor:        s.Processor,
 	}
 	if options.HasRateLimits {
 		dependencies.NewRateLimiter = httpapi.NewRateLimiter

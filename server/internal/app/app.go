@@ -9,6 +9,7 @@ import (
 
 	"rosini.lv/server/internal/clock"
 	"rosini.lv/server/internal/database"
+	"rosini.lv/server/internal/donation"
 	"rosini.lv/server/internal/httpapi"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
@@ -23,6 +24,8 @@ type Dependencies struct {
 	ResolvePublicURL func(*http.Request) string
 	NewRateLimiter   func(requestsPerMinute int) httpapi.RateLimiter
 	Providers        map[identity.Method]identity.Provider
+	// Processor is nil on a server that takes no cards.
+	Processor donation.Processor
 }
 
 // App is a built server.
@@ -76,6 +79,7 @@ func (a *App) initialize(ctx context.Context) (err error) {
 
 	a.addIdentity()
 	a.addInitiatives()
+	a.addDonations()
 	a.addCampaign()
 	a.addDrafts()
 	a.addAccount()

@@ -9,6 +9,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"rosini.lv/server/internal/donation"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/sharepage"
 )
@@ -29,6 +30,7 @@ type Config struct {
 	IdentityReturnURLs     []string             `env:"IDENTITY_RETURN_URLS" envDefault:"rosini://identity"`
 	LiveMaxConnections     int                  `env:"LIVE_MAX_CONNECTIONS" envDefault:"15000"`
 	AppLinks               sharepage.AppLinks
+	BankTransfer           donation.BankTransfer
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.
@@ -40,6 +42,9 @@ func ParseConfig(environment map[string]string) (Config, error) {
 	if config.DatabaseMaxConnections < minimumDatabaseConnections {
 		return Config{}, fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d, expected at least %d",
 			config.DatabaseMaxConnections, minimumDatabaseConnections)
+	}
+	if err := config.BankTransfer.Validate(); err != nil {
+		return Config{}, err
 	}
 	publicURL, err := url.Parse(config.PublicURL)
 	if err != nil || publicURL.Host == "" || (publicURL.Path != "" && publicURL.Path != "/") {

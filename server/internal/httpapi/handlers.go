@@ -8,6 +8,7 @@ import (
 	"rosini.lv/server/internal/account"
 	"rosini.lv/server/internal/campaign"
 	"rosini.lv/server/internal/database"
+	"rosini.lv/server/internal/donation"
 	"rosini.lv/server/internal/draft"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
@@ -23,6 +24,7 @@ type Handlers struct {
 	Identity    *identity.Service
 	Initiatives *initiative.Service
 	Signatures  *signature.Service
+	Donations   *donation.Service
 	Campaigns   *campaign.Service
 	LiveCounts  *livecount.Hub
 	SharePages  *sharepage.Service

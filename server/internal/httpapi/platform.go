@@ -20,5 +20,7 @@ func (h *Handlers) GetConfig(context.Context, GetConfigRequestObject) (GetConfig
 	return GetConfig200JSONResponse{
 		IdentificationMethods:     convertStrings[IdentificationMethod](h.Identity.ListMethods()),
 		StoresSealedPersonalCodes: h.Identity.HandoverKey.IsSet(),
+		DonationMethods:           convertStrings[DonationMethod](h.Donations.ListMethods()),
+		BankTransfer:              convertBankTransfer(h.Donations.BankTransfer),
 	}, nil
 }
