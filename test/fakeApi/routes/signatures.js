@@ -60,6 +60,7 @@ export default function registerSignatures(api) {
       signed_at: signature?.signed_at ?? null,
       receipt_code: signature?.receipt_code ?? null,
       is_following: api.follows.exists(user, initiative),
+      is_author: initiative.author_id === user.id,
       refusal_code: getRefusalCode(user, initiative),
       required_affirmations: getRequiredAffirmations(user),
     };
