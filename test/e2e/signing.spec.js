@@ -110,12 +110,14 @@ test('a signer with a new-format code affirms age and citizenship', async ({ app
 
 test('a bank signer who identifies through eParaksts sees the first date', async ({
   app,
+  page,
   server,
 }) => {
   await server.setClock('2027-01-05T10:00:00Z');
   const initiative = await server.createInitiative();
   await server.sendSignature(initiative.id, await server.createSession(ADULT));
   await server.setClock('2027-01-08T10:00:00Z');
+  await page.clock.setSystemTime('2027-01-08T10:00:00Z');
   await app.open(`/i/${initiative.id}`);
 
   await app.press('Sign');
@@ -157,6 +159,7 @@ test('Sign reads "Collection closed" from midnight in Riga', async ({ app, page,
 
 test('a person can sign from their 16th birthday in Riga', async ({ app, page, server }) => {
   await server.setClock('2027-01-10T21:55:00Z');
+  await page.clock.setSystemTime('2027-01-10T21:55:00Z');
   const initiative = await server.createInitiative();
   await app.signIn({ ...ADULT, personal_code: createPersonalCode('2011-01-11') });
   await app.open(`/i/${initiative.id}`);

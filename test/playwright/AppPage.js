@@ -51,6 +51,11 @@ export class AppPage {
     await this.getControl(name, role).click();
   }
 
+  /** Scrolls until the located element is at the top of its scroll view. */
+  async scrollToTop(locator) {
+    await locator.evaluate((element) => element.scrollIntoView());
+  }
+
   /** Opens `initiatives`, `news`, `activity` or `profile`. */
   async openTab(tabName) {
     await this.press(this.#t(`tabs.${tabName}`), 'tab');
