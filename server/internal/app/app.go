@@ -82,6 +82,7 @@ func (a *App) initialize(ctx context.Context) (err error) {
 	a.addDonations()
 	a.addCampaign()
 	a.addDrafts()
+	a.addModeration()
 	a.addAccount()
 
 	a.Handler, err = httpapi.NewRouter(a.Services, httpapi.RouterOptions{

@@ -10,9 +10,11 @@ import (
 	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/donation"
 	"rosini.lv/server/internal/draft"
+	"rosini.lv/server/internal/handover"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/livecount"
+	"rosini.lv/server/internal/moderation"
 	"rosini.lv/server/internal/sharepage"
 	"rosini.lv/server/internal/signature"
 )
@@ -29,6 +31,8 @@ type Handlers struct {
 	LiveCounts  *livecount.Hub
 	SharePages  *sharepage.Service
 	Drafts      *draft.Service
+	Moderation  *moderation.Service
+	Handover    *handover.Service
 	Accounts    *account.Service
 }
 
