@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
@@ -27,10 +27,17 @@ export function ConfirmDialog({
   onDismiss,
 }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   return (
     <Portal>
-      <Dialog visible={visible} dismissable={!loading} onDismiss={onDismiss} style={styles.dialog}>
+      <Modal
+        overlayAccessibilityLabel={t('common.close')}
+        visible={visible}
+        dismissable={!loading}
+        onDismiss={onDismiss}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <AppText variant="title">{title}</AppText>
           <AppText variant="bodySmall" color="textSecondary" style={styles.message}>
@@ -52,14 +59,13 @@ export function ConfirmDialog({
             />
           </ButtonRow>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: RADIUS.HERO },
-  // Paper's dialog adds the top margin to its first child.
-  content: { gap: SPACING.MD, paddingHorizontal: SPACING.XL, paddingBottom: SPACING.XL },
+  dialog: { maxHeight: '90%', marginHorizontal: SPACING.XL, borderRadius: RADIUS.HERO },
+  content: { gap: SPACING.MD, padding: SPACING.XL },
   message: { marginBottom: SPACING.SM },
 });

@@ -1,0 +1,25 @@
+import * as SecureStore from 'expo-secure-store';
+
+import { secureStorage } from '../secureStorage';
+
+test('reads the value that it stored', async () => {
+  await secureStorage.setItem('session', 'secret');
+
+  expect(await secureStorage.getItem('session')).toBe('secret');
+});
+
+test('reads null after removal', async () => {
+  await secureStorage.setItem('session', 'secret');
+
+  await secureStorage.removeItem('session');
+
+  expect(await secureStorage.getItem('session')).toBeNull();
+});
+
+test('stores a value for this device only', async () => {
+  await secureStorage.setItem('session', 'secret');
+
+  expect(SecureStore.setItemAsync.mock.lastCall[2]).toStrictEqual({
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
