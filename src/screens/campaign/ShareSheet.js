@@ -1,0 +1,120 @@
+import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import QRCode from 'react-native-qrcode-svg';
+
+import { getErrorMessage } from '../../api/ApiError';
+import { useIsOnline } from '../../api/connectivity';
+import { AppText, BottomSheet, Button, ButtonRow, Notice } from '../../components';
+import { QR_CODE_COLORS } from '../../constants/colors';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../services/ServicesContext';
+
+const QR_CODE_SIZE = 184;
+
+function ShareActions({ initiative }) {
+  const { t } = useTranslation();
+  const { share, fileExport } = useServices();
+  const isOnline = useIsOnline();
+  const { title, share_url: url } = initiative;
+  const actions = {
+    send: () => share.shareLink({ title, url }),
+    copy: () => setStringAsync(url),
+    save: () =>
+      fileExport.exportFile({
+        fileName: 'rosini-qr.svg',
+        mimeType: 'image/svg+xml',
+        url: `${url}/qr.svg`,
+      }),
+  };
+  const action = useMutation({ mutationFn: (actionName) => actions[actionName]() });
+  const isCopied = action.isSuccess && action.variables === 'copy';
+  useAnnouncement(isCopied ? t('shareSheet.copied') : null);
+
+  return (
+    <View style={styles.actions}>
+      {action.isError && <Notice tone="error" message={getErrorMessage(action.error)} />}
+      <Button
+        icon="share-variant"
+        label={t('shareSheet.send')}
+        onPress={() => action.mutate('send')}
+      />
+      <ButtonRow>
+        <Button
+          compact
+          variant={isCopied ? 'success' : 'outline'}
+          icon={isCopied ? 'check' : 'content-copy'}
+          label={t(isCopied ? 'shareSheet.copied' : 'shareSheet.copy')}
+          onPress={() => action.mutate('copy')}
+        />
+        <Button
+          compact
+          variant="outline"
+          icon="tray-arrow-down"
+          label={t('shareSheet.saveCode')}
+          disabled={!isOnline}
+          loading={action.isPending && action.variables === 'save'}
+          onPress={() => action.mutate('save')}
+        />
+      </ButtonRow>
+    </View>
+  );
+}
+
+/**
+ * Offers an initiative's public link: to send, to copy, and as a QR code.
+ *
+ * @param {object} props
+ * @param {{title: string, share_url: string}} props.initiative
+ */
+export function ShareSheet({ initiative, visible, onDismiss }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <BottomSheet
+      title={t('common.share')}
+      visible={visible}
+      onDismiss={onDismiss}
+      footer={<ShareActions initiative={initiative} />}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={t('shareSheet.codeLabel')}
+        style={[styles.code, { borderColor: colors.outline }]}
+      >
+        <QRCode
+          value={initiative.share_url}
+          size={QR_CODE_SIZE}
+          color={QR_CODE_COLORS.foreground}
+          backgroundColor={QR_CODE_COLORS.background}
+        />
+      </View>
+      <View style={styles.caption}>
+        <AppText variant="cardTitle" centered>
+          {initiative.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" centered>
+          {t('shareSheet.codeHint')}
+        </AppText>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    alignSelf: 'center',
+    // The padding is the quiet zone of four modules that scanners need.
+    padding: 20,
+    borderWidth: 1,
+    borderRadius: RADIUS.HERO,
+    backgroundColor: QR_CODE_COLORS.background,
+  },
+  caption: { gap: SPACING.XS },
+  actions: { gap: SPACING.SM },
+});
