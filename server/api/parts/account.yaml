@@ -41,6 +41,15 @@ components:
           type: string
           description: 2 to 60 characters. It is public on the initiatives that are published from now on.
         language: { $ref: '#/components/schemas/Language' }
+        email:
+          type: string
+          nullable: true
+          x-go-type: ClearableString
+          x-go-type-skip-optional-pointer: true
+          description: |
+            A new address is unconfirmed, and gets a confirmation link. Null or an empty string removes it.
+            Refuses with 409 `email_unavailable` or 429 `email_confirmation_limit`.
+        notification_preferences: { $ref: '#/components/schemas/NotificationPreferencesUpdate' }
 
     User:
       type: object
@@ -50,6 +59,8 @@ components:
         - birth_date
         - display_name
         - email
+        - email_confirmed_at
+        - notification_preferences
         - role
         - language
         - id_method
@@ -62,6 +73,8 @@ components:
         birth_date: { type: string, format: date, nullable: true }
         display_name: { type: string }
         email: { type: string, nullable: true }
+        email_confirmed_at: { type: string, format: date-time, nullable: true }
+        notification_preferences: { $ref: '#/components/schemas/NotificationPreferences' }
         role: { type: string, enum: [citizen, moderator] }
         language: { $ref: '#/components/schemas/Language' }
         id_method: { $ref: '#/components/schemas/IdentificationMethod' }

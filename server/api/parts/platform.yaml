@@ -34,7 +34,7 @@ components:
   schemas:
     PublicConfig:
       type: object
-      required: [identification_methods, stores_sealed_personal_codes, donation_methods]
+      required: [identification_methods, stores_sealed_personal_codes, sends_email, donation_methods]
       properties:
         identification_methods:
           type: array
@@ -42,6 +42,9 @@ components:
         stores_sealed_personal_codes:
           type: boolean
           description: Whether a signature keeps the personal code, encrypted for the hand-over.
+        sends_email:
+          type: boolean
+          description: Whether the server has an SMTP server, so that a profile can have an e-mail address.
         donation_methods:
           type: array
           items: { $ref: '#/components/schemas/DonationMethod' }

@@ -9,6 +9,7 @@ import (
 	"net/http"
 
 	"rosini.lv/server/dev/fakeclock"
+	"rosini.lv/server/dev/fakedelivery"
 	"rosini.lv/server/dev/fakeidentity"
 	"rosini.lv/server/dev/fakeprocessor"
 	"rosini.lv/server/dev/fixtures"
@@ -46,11 +47,13 @@ type Options struct {
 // Server is the app with its fakes.
 type Server struct {
 	*app.App
-	Config    app.Config
-	Clock     *fakeclock.Clock
-	Provider  *fakeidentity.Provider
-	Processor *fakeprocessor.Processor
-	Fixtures  *fixtures.Factory
+	Config     app.Config
+	Clock      *fakeclock.Clock
+	Provider   *fakeidentity.Provider
+	Processor  *fakeprocessor.Processor
+	PushSender fakedelivery.PushSender
+	Mailbox    fakedelivery.Mailbox
+	Fixtures   *fixtures.Factory
 }
 
 // New builds a dev server on an existing database. The caller must call Close.
@@ -90,6 +93,8 @@ func (s *Server) buildDependencies(options Options) app.Dependencies {
 		NewRateLimiter:   newUnlimitedRateLimiter,
 		Providers:        s.Provider.MapToAllMethods(),
 		Processor:        s.Processor,
+		PushSender:       &s.PushSender,
+		MailSender:       &s.Mailbox,
 	}
 	if options.HasRateLimits {
 		dependencies.NewRateLimiter = httpapi.NewRateLimiter

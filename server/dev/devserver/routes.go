@@ -23,6 +23,8 @@ func (s *Server) buildRouter(apiHandler http.Handler, previewOrigins []string) h
 	devRouter.Post("/dev/jobs/nightly", serveJSON(s.runNightlyJobs))
 	devRouter.Post("/dev/initiatives", serveJSON(s.createInitiative))
 	devRouter.Post("/dev/sessions", s.createSession)
+	devRouter.Get("/dev/pushes", serveJSON(s.listPushes))
+	devRouter.Get("/dev/emails", serveJSON(s.listEmails))
 	devRouter.Get("/dev/charges", serveJSON(s.listCharges))
 
 	handler := http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {

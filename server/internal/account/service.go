@@ -1,9 +1,13 @@
 // Package account holds a user's own profile.
 package account
 
-import "rosini.lv/server/internal/database"
+import (
+	"rosini.lv/server/internal/database"
+	"rosini.lv/server/internal/notification"
+)
 
 // Service reads and changes accounts.
 type Service struct {
-	DB *database.DB
+	DB            *database.DB
+	Notifications *notification.Service
 }

@@ -3,5 +3,5 @@ package app
 import "rosini.lv/server/internal/account"
 
 func (a *App) addAccount() {
-	a.Services.Accounts = &account.Service{DB: a.DB}
+	a.Services.Accounts = &account.Service{DB: a.DB, Notifications: a.Services.Notifications}
 }

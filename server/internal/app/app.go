@@ -14,6 +14,7 @@ import (
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/jobs"
+	"rosini.lv/server/internal/notification"
 	"rosini.lv/server/internal/signature"
 )
 
@@ -26,6 +27,9 @@ type Dependencies struct {
 	Providers        map[identity.Method]identity.Provider
 	// Processor is nil on a server that takes no cards.
 	Processor donation.Processor
+	// PushSender and MailSender apply only if no gateway or SMTP server is configured. Nil turns the channel off.
+	PushSender notification.PushSender
+	MailSender notification.MailSender
 }
 
 // App is a built server.
@@ -79,6 +83,9 @@ func (a *App) initialize(ctx context.Context) (err error) {
 
 	a.addIdentity()
 	a.addInitiatives()
+	if err := a.addNotifications(); err != nil {
+		return err
+	}
 	a.addDonations()
 	a.addCampaign()
 	a.addDrafts()

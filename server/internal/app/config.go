@@ -11,6 +11,8 @@ import (
 
 	"rosini.lv/server/internal/donation"
 	"rosini.lv/server/internal/identity"
+	"rosini.lv/server/internal/notification/gorush"
+	"rosini.lv/server/internal/notification/smtpmail"
 	"rosini.lv/server/internal/sharepage"
 )
 
@@ -31,6 +33,8 @@ type Config struct {
 	LiveMaxConnections     int                  `env:"LIVE_MAX_CONNECTIONS" envDefault:"15000"`
 	AppLinks               sharepage.AppLinks
 	BankTransfer           donation.BankTransfer
+	PushGateway            gorush.Config
+	SMTP                   smtpmail.Config
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.

@@ -11,4 +11,5 @@ func (h *Handlers) addBrowserRoutes(router chi.Router) {
 	router.Get("/static/{name}", webpage.ServeStaticFile)
 	h.addIdentityBrowserRoutes(router)
 	h.addCampaignBrowserRoutes(router)
+	h.addEmailBrowserRoutes(router)
 }

@@ -15,25 +15,27 @@ import (
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/livecount"
 	"rosini.lv/server/internal/moderation"
+	"rosini.lv/server/internal/notification"
 	"rosini.lv/server/internal/sharepage"
 	"rosini.lv/server/internal/signature"
 )
 
 // Handlers implements every operation, in one file per resource.
 type Handlers struct {
-	Logger      *slog.Logger
-	DB          *database.DB
-	Identity    *identity.Service
-	Initiatives *initiative.Service
-	Signatures  *signature.Service
-	Donations   *donation.Service
-	Campaigns   *campaign.Service
-	LiveCounts  *livecount.Hub
-	SharePages  *sharepage.Service
-	Drafts      *draft.Service
-	Moderation  *moderation.Service
-	Handover    *handover.Service
-	Accounts    *account.Service
+	Logger        *slog.Logger
+	DB            *database.DB
+	Identity      *identity.Service
+	Initiatives   *initiative.Service
+	Signatures    *signature.Service
+	Donations     *donation.Service
+	Campaigns     *campaign.Service
+	LiveCounts    *livecount.Hub
+	SharePages    *sharepage.Service
+	Drafts        *draft.Service
+	Moderation    *moderation.Service
+	Handover      *handover.Service
+	Accounts      *account.Service
+	Notifications *notification.Service
 }
 
 var _ StrictServerInterface = (*Handlers)(nil)

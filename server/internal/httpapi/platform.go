@@ -20,6 +20,7 @@ func (h *Handlers) GetConfig(context.Context, GetConfigRequestObject) (GetConfig
 	return GetConfig200JSONResponse{
 		IdentificationMethods:     convertStrings[IdentificationMethod](h.Identity.ListMethods()),
 		StoresSealedPersonalCodes: h.Identity.HandoverKey.IsSet(),
+		SendsEmail:                h.Notifications.MailSender != nil,
 		DonationMethods:           convertStrings[DonationMethod](h.Donations.ListMethods()),
 		BankTransfer:              convertBankTransfer(h.Donations.BankTransfer),
 	}, nil

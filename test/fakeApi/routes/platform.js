@@ -2,6 +2,7 @@ export default function registerPlatform(api) {
   const config = {
     identification_methods: ['bank_1', 'bank_2', 'bank_3', 'bank_4', 'esign'],
     stores_sealed_personal_codes: false,
+    sends_email: true,
     donation_methods: ['card', 'bank_transfer'],
     bank_transfer: {
       recipient: 'Biedrība Rosini',

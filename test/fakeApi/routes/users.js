@@ -13,6 +13,13 @@ export default function registerUsers(api) {
       birth_date: '1990-04-12',
       display_name: 'Anna B.',
       email: null,
+      email_confirmed_at: null,
+      notification_preferences: {
+        new_initiatives: true,
+        my_signatures: true,
+        my_initiatives: true,
+        news: true,
+      },
       role: 'citizen',
       language: 'en',
       id_method: 'bank_1',

@@ -57,6 +57,7 @@ FROM sessions JOIN users ON users.id = sessions.user_id
 WHERE sessions.token_digest = @token_digest;
 
 -- name: DeleteSession :exec
+WITH deleted_push_tokens AS (DELETE FROM push_tokens WHERE session_token_digest = @token_digest)
 DELETE FROM sessions WHERE token_digest = @token_digest;
 
 -- name: EraseSealedCodesOfOldIdentifications :exec
