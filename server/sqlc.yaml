@@ -37,3 +37,9 @@ sql:
             go_type: { type: string, pointer: true }
           - column: authored_initiatives.current_display_name
             go_type: { type: string, pointer: true }
+          - column: news_summaries.initiative_id
+            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+          - column: news_summaries.initiative_title
+            go_type: { type: string, pointer: true }
+          - column: news_summaries.initiative_topic
+            go_type: { type: Topic, pointer: true }

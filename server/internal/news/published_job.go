@@ -1,4 +1,3 @@
-// Package news publishes the platform's news, with cover images.
 package news
 
 import "github.com/google/uuid"

@@ -1,0 +1,6 @@
+package main
+
+import (
+	_ "gocloud.dev/blob/fileblob" // BUCKET_URL=file://…
+	_ "gocloud.dev/blob/s3blob"   // BUCKET_URL=s3://…
+)
