@@ -1,4 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { createAuthBrowser } from '../src/services/authBrowser';
 
@@ -30,9 +31,17 @@ const fileExport = {
   },
 };
 
+/** Returns a `File`, since a browser's `FormData` cannot upload a URI. */
+const photoPicker = {
+  async pickPhoto() {
+    const { canceled, assets } = await launchImageLibraryAsync();
+    return canceled ? null : { file: assets[0].file, byteCount: assets[0].file.size };
+  },
+};
+
 /** Creates replacements for the services whose native modules the browser preview lacks. */
 export function createBrowserServices() {
   // A popup can only return to the origin that opened it.
   const authBrowser = createAuthBrowser(`${location.origin}/identity`);
-  return { authBrowser, fileExport, secureStorage, share };
+  return { authBrowser, fileExport, photoPicker, secureStorage, share };
 }

@@ -17,6 +17,7 @@ import (
 
 type settings struct {
 	DatabaseURL    string     `env:"DATABASE_URL"`
+	BucketURL      string     `env:"BUCKET_URL" envDefault:"file://./.data?create_dir=true&no_tmp_dir=true"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	HasSampleData  bool       `env:"DEV_SEED" envDefault:"true"`
 	HasRateLimits  bool       `env:"DEV_RATE_LIMIT" envDefault:"true"`
@@ -43,8 +44,10 @@ func runServer() error {
 	if err := devserver.CreateDatabaseIfMissing(ctx, devSettings.DatabaseURL); err != nil {
 		return err
 	}
+	environment := env.ToMap(os.Environ())
+	environment["BUCKET_URL"] = devSettings.BucketURL
 	server, err := devserver.New(ctx, devserver.Options{
-		Environment:    env.ToMap(os.Environ()),
+		Environment:    environment,
 		Logger:         slog.Default(),
 		PreviewOrigins: devSettings.PreviewOrigins,
 		HasRateLimits:  devSettings.HasRateLimits,

@@ -1,6 +1,7 @@
 import { readApiUrl } from './apiUrl';
 import { createAuthBrowser } from './authBrowser';
 import { fileExport } from './fileExport';
+import { photoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
 
@@ -18,6 +19,7 @@ export function createDeviceServices(overrides = {}) {
     authBrowser: createAuthBrowser(IDENTITY_RETURN_URL),
     share,
     fileExport,
+    photoPicker,
     // No card processor is configured, so Donate offers the bank transfer only.
     paymentSheet: null,
     ...overrides,

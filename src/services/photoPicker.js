@@ -1,4 +1,7 @@
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 /** Picks from the phone's photos through the system picker, which needs no permission. */
 export const photoPicker = {

@@ -1,7 +1,11 @@
 import { expect, test } from '../playwright/fixtures';
 import { MODERATOR } from '../playwright/persons';
 
-test('a moderator publishes news with a photo and a linked initiative', async ({ app, page, server }) => {
+test('a moderator publishes news with a photo and a linked initiative', async ({
+  app,
+  page,
+  server,
+}) => {
   await server.createInitiative({ title: 'Evening buses to Madliena' });
   await app.signIn(MODERATOR);
   await app.open('/news');

@@ -25,6 +25,7 @@ var defaultEnvironment = map[string]string{
 	"DATABASE_URL":           DefaultDatabaseURL,
 	"PUBLIC_URL":             "http://localhost:8080",
 	"PERSONAL_CODE_HASH_KEY": "AAECAwQFBgcICQoLDA0ODxAREhMUFRYXGBkaGxwdHh8=",
+	"BUCKET_URL":             "mem://",
 	"HANDOVER_PUBLIC_KEY":    "none",
 	"DONATION_RECIPIENT":     "Biedrība Rosini",
 	"DONATION_IBAN":          "LV80BANK0000435195001",

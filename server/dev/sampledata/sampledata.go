@@ -20,5 +20,8 @@ func InsertIfEmpty(ctx context.Context, server *devserver.Server) error {
 	if err := insertInitiatives(ctx, server); err != nil {
 		return err
 	}
+	if err := insertNews(ctx, server); err != nil {
+		return err
+	}
 	return server.Services.Initiatives.RefreshTrendingScores(ctx)
 }

@@ -67,6 +67,9 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 
 // Close releases the resources of the app.
 func (a *App) Close() {
+	if a.Services.News != nil {
+		_ = a.Services.News.Bucket.Close()
+	}
 	a.DB.Close()
 }
 
@@ -91,6 +94,9 @@ func (a *App) initialize(ctx context.Context) (err error) {
 	a.addDrafts()
 	a.addModeration()
 	a.addAccount()
+	if err := a.addNews(ctx); err != nil {
+		return err
+	}
 
 	a.Handler, err = httpapi.NewRouter(a.Services, httpapi.RouterOptions{
 		ResolvePublicURL: a.dependencies.ResolvePublicURL,

@@ -30,6 +30,7 @@ type Config struct {
 	HashKey                identity.HashKey     `env:"PERSONAL_CODE_HASH_KEY,required,notEmpty"`
 	HandoverKey            identity.HandoverKey `env:"HANDOVER_PUBLIC_KEY,required,notEmpty"`
 	IdentityReturnURLs     []string             `env:"IDENTITY_RETURN_URLS" envDefault:"rosini://identity"`
+	BucketURL              string               `env:"BUCKET_URL,required,notEmpty"`
 	LiveMaxConnections     int                  `env:"LIVE_MAX_CONNECTIONS" envDefault:"15000"`
 	AppLinks               sharepage.AppLinks
 	BankTransfer           donation.BankTransfer

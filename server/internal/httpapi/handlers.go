@@ -15,6 +15,7 @@ import (
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/livecount"
 	"rosini.lv/server/internal/moderation"
+	"rosini.lv/server/internal/news"
 	"rosini.lv/server/internal/notification"
 	"rosini.lv/server/internal/sharepage"
 	"rosini.lv/server/internal/signature"
@@ -34,6 +35,7 @@ type Handlers struct {
 	Drafts        *draft.Service
 	Moderation    *moderation.Service
 	Handover      *handover.Service
+	News          *news.Service
 	Accounts      *account.Service
 	Notifications *notification.Service
 }

@@ -25,8 +25,16 @@ function InitiativeOptions({ selectedId, onSelect }) {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('news.searchInitiatives')} value={searchText} onChangeText={setSearchText} />
-        <RadioRow title={t('news.noInitiative')} selected={!selectedId} onPress={() => onSelect(null)} />
+        <SearchField
+          label={t('news.searchInitiatives')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <RadioRow
+          title={t('news.noInitiative')}
+          selected={!selectedId}
+          onPress={() => onSelect(null)}
+        />
       </View>
       <QueryList
         query={initiativesQuery}

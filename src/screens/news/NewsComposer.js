@@ -24,7 +24,9 @@ function SaveFooter({ item, isPublished, save }) {
   }
   return (
     <>
-      {save.isError && <Notice tone="error" message={fieldMessage ?? getErrorMessage(save.error)} />}
+      {save.isError && (
+        <Notice tone="error" message={fieldMessage ?? getErrorMessage(save.error)} />
+      )}
       <OnlineButton
         label={t(isPublished ? 'news.saveChanges' : 'news.publish')}
         note={t(isPublished ? 'news.editNote' : 'news.publishNote')}

@@ -28,8 +28,15 @@ export function NewsFields({ form, item, upload }) {
   return (
     <>
       <CoverField item={item} upload={upload} onChange={setValues} />
-      <FormTextField label={t('news.title')} {...getTextFieldProps('title', MAX_NEWS_TITLE_LENGTH)} />
-      <FormTextField multiline label={t('news.body')} {...getTextFieldProps('body', MAX_NEWS_BODY_LENGTH)} />
+      <FormTextField
+        label={t('news.title')}
+        {...getTextFieldProps('title', MAX_NEWS_TITLE_LENGTH)}
+      />
+      <FormTextField
+        multiline
+        label={t('news.body')}
+        {...getTextFieldProps('body', MAX_NEWS_BODY_LENGTH)}
+      />
       <InitiativeLinkField item={item} onChange={setValues} />
     </>
   );
