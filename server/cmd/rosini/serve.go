@@ -13,6 +13,7 @@ import (
 	"rosini.lv/server/internal/app"
 	"rosini.lv/server/internal/clock"
 	"rosini.lv/server/internal/httpapi"
+	"rosini.lv/server/internal/identity/providers"
 )
 
 type serveCommand struct{}
@@ -42,7 +43,13 @@ func loadProductionSetup(environment map[string]string) (app.Config, app.Depende
 		return app.Config{}, app.Dependencies{}, fmt.Errorf("PUBLIC_URL is %q, expected an https:// address", config.PublicURL)
 	}
 
+	identityProviders, err := providers.Load(environment)
+	if err != nil {
+		return app.Config{}, app.Dependencies{}, err
+	}
+
 	dependencies := app.Dependencies{
+		Providers:        identityProviders,
 		Logger:           slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
 		Clock:            clock.System{},
 		ResolvePublicURL: func(*http.Request) string { return config.PublicURL },

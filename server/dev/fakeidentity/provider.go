@@ -30,6 +30,11 @@ func (p *Provider) MapToAllMethods() map[identity.Method]identity.Provider {
 	}
 }
 
+// GenerateNonce implements identity.Provider.
+func (p *Provider) GenerateNonce() string {
+	return rand.Text()
+}
+
 // BuildRequest implements identity.Provider. The page is on the same host as the callback.
 func (p *Provider) BuildRequest(attempt identity.Attempt, _ time.Time) (identity.Request, error) {
 	pageURL := strings.Replace(attempt.CallbackURL, "/identity/callback/", "/dev/identity/", 1)

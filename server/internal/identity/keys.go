@@ -49,6 +49,14 @@ func (k HashKey) HashSigner(initiativeID uuid.UUID, personalCodeHash []byte) []b
 	return k.ComputeMAC(append(initiativeID[:], personalCodeHash...))
 }
 
+// hashResponseDigest keys digest, whose input is guessable apart from the personal code. It keeps nil.
+func (k HashKey) hashResponseDigest(digest []byte) []byte {
+	if digest == nil {
+		return nil
+	}
+	return k.ComputeMAC(append([]byte("response digest"), digest...))
+}
+
 // ComputeMAC returns the HMAC of message. Callers outside this package start message with a label of their own.
 func (k HashKey) ComputeMAC(message []byte) []byte {
 	mac := hmac.New(sha256.New, k)

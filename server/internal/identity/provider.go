@@ -27,6 +27,8 @@ var ErrCancelled = errors.New("identification cancelled at the provider")
 
 // Provider speaks the protocol of one bank or of eParaksts.
 type Provider interface {
+	// GenerateNonce returns a random value in the format that the protocol allows.
+	GenerateNonce() string
 	// BuildRequest returns the request that the person's browser sends to the provider.
 	BuildRequest(attempt Attempt, now time.Time) (Request, error)
 	// ReadNonce returns the unverified Attempt.Nonce that callback values carry, or "" if the protocol has none.
@@ -37,7 +39,6 @@ type Provider interface {
 
 // Attempt is what a provider knows of an identity session.
 type Attempt struct {
-	// Nonce is 26 random base32 characters.
 	Nonce       string
 	CallbackURL string
 	Language    database.Language
@@ -59,4 +60,17 @@ type Assertion struct {
 	// ResponseDigest, if set, makes the response valid for one identity session only.
 	// A protocol without a nonce needs it against replay.
 	ResponseDigest []byte
+}
+
+// NewAssertion validates a personal code and a name as a provider writes them. Its errors hold neither.
+func NewAssertion(personalCode, fullName string) (Assertion, error) {
+	code, err := ParsePersonalCode(personalCode)
+	if err != nil {
+		return Assertion{}, err
+	}
+	normalizedName, err := parseName(fullName)
+	if err != nil {
+		return Assertion{}, err
+	}
+	return Assertion{PersonalCode: code, FullName: normalizedName}, nil
 }

@@ -18,6 +18,8 @@ const (
 	IdentitySessionLifetime = 10 * time.Minute
 	// SigningWindow is the time after an identification in which its token can sign.
 	SigningWindow = 10 * time.Minute
+	// DefaultProviderTimeout is the time that a provider has to answer the requests of one callback.
+	DefaultProviderTimeout = 10 * time.Second
 
 	citizenTokenLifetime   = 90 * 24 * time.Hour
 	moderatorTokenLifetime = 12 * time.Hour
@@ -41,6 +43,8 @@ type Service struct {
 	HandoverKey HandoverKey
 	// AllowedReturnURLs lists where the browser may go after an identification. An entry with no path allows any path.
 	AllowedReturnURLs []string
+	// ProviderTimeout limits the verification of one response. Zero means DefaultProviderTimeout.
+	ProviderTimeout time.Duration
 }
 
 // ListMethods returns the methods that have a provider.

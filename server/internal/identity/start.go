@@ -2,10 +2,10 @@ package identity
 
 import (
 	"context"
-	"crypto/rand"
 	"fmt"
 	"net/url"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -45,7 +45,7 @@ func (s *Service) StartIdentification(ctx context.Context, request StartRequest)
 	now := s.Clock.Now()
 	identitySession, err := s.DB.CreateIdentitySession(ctx, database.CreateIdentitySessionParams{
 		Method:        request.Method,
-		Nonce:         rand.Text(),
+		Nonce:         provider.GenerateNonce(),
 		CodeChallenge: request.CodeChallenge,
 		ReturnURL:     request.ReturnURL,
 		Language:      request.Language,
@@ -58,11 +58,12 @@ func (s *Service) StartIdentification(ctx context.Context, request StartRequest)
 	if err != nil {
 		return StartedIdentification{}, fmt.Errorf("build %s request: %w", request.Method, err)
 	}
-	return StartedIdentification{
-		ID:          identitySession.ID,
-		ProviderURL: providerRequest.URL,
-		ExpiresAt:   getExpiryTime(identitySession),
-	}, nil
+	providerURL := providerRequest.URL
+	if len(providerRequest.Form) > 0 {
+		// An in-app browser can only open a URL, so a page of ours posts the form.
+		providerURL = request.PublicURL + "/identity/sessions/" + identitySession.ID.String() + "/form"
+	}
+	return StartedIdentification{ID: identitySession.ID, ProviderURL: providerURL, ExpiresAt: getExpiryTime(identitySession)}, nil
 }
 
 func buildAttempt(identitySession database.IdentitySession, publicURL string) Attempt {
@@ -79,7 +80,7 @@ func getExpiryTime(identitySession database.IdentitySession) time.Time {
 
 func isReturnURLAllowed(returnURL string, allowedURLs []string) bool {
 	parsed, err := url.Parse(returnURL)
-	if err != nil || parsed.User != nil || parsed.RawQuery != "" || parsed.Fragment != "" {
+	if err != nil || parsed.User != nil || strings.ContainsAny(returnURL, "?#") {
 		return false
 	}
 	origin := parsed.Scheme + "://" + parsed.Host

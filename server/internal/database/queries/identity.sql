@@ -9,6 +9,9 @@ INSERT INTO identity_sessions (method, nonce, code_challenge, return_url, langua
 VALUES (@method, @nonce, @code_challenge, @return_url, @language, @now)
 RETURNING *;
 
+-- name: GetIdentitySession :one
+SELECT * FROM identity_sessions WHERE id = @id;
+
 -- name: GetIdentitySessionByNonce :one
 SELECT * FROM identity_sessions WHERE nonce = @nonce;
 
