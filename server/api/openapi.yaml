@@ -79,6 +79,22 @@ paths:
               schema: { $ref: '#/components/schemas/IdentitySession' }
         default: { $ref: '#/components/responses/Refused' }
 
+  /identity/sessions/{id}/form:
+    get:
+      operationId: getIdentityForm
+      summary: Show the page that posts the request form to a bank
+      description: This is a bank's `provider_url`. It sets the cookie that ties a response with no nonce to the identity session.
+      tags: [browser]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: An HTML page that submits itself.
+        '303':
+          description: The identity session has expired or ended. Redirects to `return_url` with `error`.
+        '400':
+          description: An HTML page that says that there is no such identity session.
+
   /identity/callback/{method}:
     parameters:
       - name: method
@@ -93,7 +109,7 @@ paths:
         '303':
           description: Redirects to `return_url` with `authorization_code`, or with `error` set to `cancelled`, `failed` or `session_expired`.
         '400':
-          description: The response belongs to no identity session.
+          description: An HTML page that says that the response belongs to no identity session.
     post:
       operationId: receiveIdentityCallbackForm
       summary: Receive a provider's response as a form
@@ -102,7 +118,7 @@ paths:
         '303':
           description: As for GET.
         '400':
-          description: The response belongs to no identity session.
+          description: An HTML page that says that the response belongs to no identity session.
 
   /identity/sessions/{id}/token:
     post:
