@@ -3,11 +3,17 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import App from '../App';
 import { createDevServices } from './services';
+import { TestCardSheet } from './TestCardSheet';
 
 const services = createDevServices();
 
 function DevApp() {
-  return <App services={services} />;
+  return (
+    <>
+      <App services={services} />
+      <TestCardSheet />
+    </>
+  );
 }
 
 // In the browser preview, the identification popup returns to this bundle. It hands the return link

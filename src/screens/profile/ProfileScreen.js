@@ -16,6 +16,7 @@ import { LANGUAGE_NAMES } from '../../i18n';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { setLanguage } from '../../stores/settingsStore';
 import { getInitials } from '../../utils/text';
+import { DonationsSection } from '../donations/DonationsSection';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
@@ -44,6 +45,7 @@ export function ProfileScreen() {
           onPress={() => setIsLanguageSheetVisible(true)}
         />
       </RowGroup>
+      <DonationsSection />
       {user ? (
         <Button
           variant="outline"

@@ -1,0 +1,95 @@
+import * as Clipboard from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { AppText, Card, Footnote, Icon, RowGroup } from '../../components';
+import { Row } from '../../components/ListRow';
+import { QR_CODE_COLORS } from '../../constants/colors';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { showSnackbar } from '../../stores/snackbarStore';
+import { buildEpcPayload, formatIban } from '../../utils/bankTransfer';
+import { formatMoney } from '../../utils/format';
+
+const QR_CODE_SIZE = 168;
+
+function CopyableRow({ label, value, displayValue = value }) {
+  const { t } = useTranslation();
+
+  async function handlePress() {
+    const isCopied = await Clipboard.setStringAsync(value);
+    showSnackbar(isCopied ? t('donations.transfer.copied', { label }) : t('errors.unexpected'));
+  }
+
+  return (
+    <Row aria-label={t('donations.transfer.copy', { label, displayValue })} onPress={handlePress}>
+      <View style={styles.rowText}>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong">{displayValue}</AppText>
+      </View>
+      <Icon name="content-copy" color="textSecondary" />
+    </Row>
+  );
+}
+
+/** The account's `details` with copy buttons, and their QR code. `amountCents` is optional. */
+export function BankTransferDetails({ details, amountCents }) {
+  const { t } = useTranslation();
+  const { recipient, registration_number, iban, bic, reference } = details;
+
+  return (
+    <>
+      <RowGroup title={t('donations.transfer.detailsTitle')}>
+        <CopyableRow label={t('donations.transfer.recipient')} value={recipient} />
+        {registration_number && (
+          <CopyableRow
+            label={t('donations.transfer.registrationNumber')}
+            value={registration_number}
+          />
+        )}
+        <CopyableRow
+          label={t('donations.transfer.iban')}
+          value={iban}
+          displayValue={formatIban(iban)}
+        />
+        {bic && <CopyableRow label={t('donations.transfer.bic')} value={bic} />}
+        <CopyableRow label={t('donations.transfer.reference')} value={reference} />
+        {amountCents && (
+          <CopyableRow
+            label={t('donations.amount')}
+            value={(amountCents / 100).toFixed(2)}
+            displayValue={formatMoney(amountCents)}
+          />
+        )}
+      </RowGroup>
+      <Card style={styles.qrCard}>
+        <View accessible role="img" aria-label={t('donations.transfer.qrLabel')} style={styles.qr}>
+          <QRCode
+            value={buildEpcPayload(details, amountCents)}
+            ecl="M"
+            size={QR_CODE_SIZE}
+            color={QR_CODE_COLORS.foreground}
+            backgroundColor={QR_CODE_COLORS.background}
+          />
+        </View>
+        <AppText variant="caption" color="textSecondary" centered>
+          {t('donations.transfer.qrHint')}
+        </AppText>
+      </Card>
+      <Footnote icon="calendar-sync-outline">{t('donations.transfer.standingOrderHint')}</Footnote>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowText: { flex: 1 },
+  qrCard: { alignItems: 'center', gap: SPACING.SM },
+  // The padding is the code's quiet zone.
+  qr: {
+    padding: SPACING.LG,
+    borderRadius: RADIUS.CONTROL,
+    backgroundColor: QR_CODE_COLORS.background,
+  },
+});

@@ -1,0 +1,149 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useDonationSummary } from '../../api/donations';
+import {
+  Footnote,
+  FormTextField,
+  ListRow,
+  Notice,
+  OnlineButton,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+} from '../../components';
+import { DONATION_KINDS, MAX_AMOUNT_CENTS, MIN_AMOUNT_CENTS } from '../../constants/donations';
+import { useServices } from '../../services/ServicesContext';
+import { startAttempt, useDonationStore } from '../../stores/donationStore';
+import { useIsSignedIn } from '../../stores/sessionStore';
+import { formatMoney } from '../../utils/format';
+import { DonationHero } from './DonationHero';
+import { formatDonationAmount, isRunningMonthly, readFormAmount } from './donationRules';
+import { PresetAmounts } from './PresetAmounts';
+
+function OutcomeNotice({ outcome }) {
+  const { t } = useTranslation();
+
+  return outcome.status === 'failed' ? (
+    <Notice
+      tone="error"
+      title={t('donations.failedTitle')}
+      message={[outcome.message, t('donations.notCharged')].filter(Boolean).join(' ')}
+    />
+  ) : (
+    <Notice tone="warning" message={t('donations.outcome.unconfirmed')} />
+  );
+}
+
+function MonthlyNote({ runningMonthly }) {
+  const { t } = useTranslation();
+
+  return runningMonthly ? (
+    <Notice
+      title={t('donations.alreadyMonthlyTitle', { amount: formatDonationAmount(runningMonthly) })}
+      message={t('donations.alreadyMonthlyMessage')}
+    />
+  ) : (
+    <Footnote icon="calendar-sync-outline">{t('donations.monthlyTerms')}</Footnote>
+  );
+}
+
+/** Donate's form: the kind and the amount, and the button that presents the payment sheet. */
+export function CardDonationForm({ defaultValues, offersTransfer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const scrollRef = useRef(null);
+  const isSignedIn = useIsSignedIn();
+  const { isSheetOpen, outcome } = useDonationStore();
+  const latestMonthly = useDonationSummary().data?.monthly;
+  const { control, handleSubmit, setValue } = useForm({ defaultValues, mode: 'onTouched' });
+  const values = useWatch({ control });
+
+  const { amountCents } = readFormAmount(values);
+  const isMonthly = values.kind === 'monthly';
+  const needsIdentification = isMonthly && !isSignedIn;
+  const runningMonthly = isRunningMonthly(latestMonthly) ? latestMonthly : null;
+  const limits = { minimum: formatMoney(MIN_AMOUNT_CENTS), maximum: formatMoney(MAX_AMOUNT_CENTS) };
+
+  function validateAmount(customAmount, formValues) {
+    const { error } = readFormAmount({ ...formValues, customAmount });
+    return error ? t(`donations.amountError.${error}`, limits) : true;
+  }
+
+  function handlePresetSelect(presetCents) {
+    setValue('presetCents', presetCents);
+    setValue('customAmount', '', { shouldValidate: true });
+    Keyboard.dismiss();
+  }
+
+  function handleValidSubmit(formValues) {
+    Keyboard.dismiss();
+    if (needsIdentification) {
+      navigation.navigate('Identify');
+    } else {
+      startAttempt(services, amountCents, formValues);
+    }
+  }
+
+  const donateLabel = amountCents
+    ? t('donations.donateAmount', {
+        amount: formatDonationAmount({ kind: values.kind, amount_cents: amountCents }),
+      })
+    : t('common.donate');
+  const footer = (
+    <OnlineButton
+      label={needsIdentification ? t('common.identify') : donateLabel}
+      note={t(needsIdentification ? 'donations.identifyNote' : 'donations.cardNote')}
+      noteIcon={needsIdentification ? undefined : 'lock-outline'}
+      loading={isSheetOpen}
+      disabled={isMonthly && Boolean(runningMonthly)}
+      onPress={handleSubmit(handleValidSubmit)}
+    />
+  );
+
+  return (
+    <Screen title={t('common.donate')} leading="close" footer={footer} scrollRef={scrollRef}>
+      <DonationHero />
+      <SegmentedControl
+        options={DONATION_KINDS.map((value) => ({ value, label: t(`donations.kind.${value}`) }))}
+        value={values.kind}
+        onChange={(kind) => setValue('kind', kind)}
+      />
+      <PresetAmounts
+        selectedCents={values.customAmount.trim() ? null : values.presetCents}
+        onSelect={handlePresetSelect}
+      />
+      <FormTextField
+        control={control}
+        name="customAmount"
+        rules={{ validate: validateAmount }}
+        label={t('donations.otherAmount')}
+        hideLabel
+        placeholder={t('donations.otherAmountPlaceholder', limits)}
+        inputMode="decimal"
+        returnKeyType="done"
+        autoComplete="off"
+      />
+      {outcome && outcome.status !== 'cancelled' && (
+        // On a small phone the notice is below the fold.
+        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+          <OutcomeNotice outcome={outcome} />
+        </View>
+      )}
+      {isMonthly && <MonthlyNote runningMonthly={runningMonthly} />}
+      {offersTransfer && (
+        <RowGroup>
+          <ListRow
+            icon="bank-outline"
+            title={t('donations.transfer.open')}
+            onPress={() => navigation.navigate('BankTransfer', { amountCents })}
+          />
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}
