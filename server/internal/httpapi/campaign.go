@@ -36,9 +36,7 @@ func (h *Handlers) GetReceiptList(ctx context.Context, request GetReceiptListReq
 	}
 	return receiptListResponse(func(w io.Writer) {
 		if err := signature.WriteReceiptList(ctx, h.DB.Queries, request.ID, w); err != nil {
-			h.Logger.WarnContext(ctx, "receipt list download was aborted", "error", err)
-			// The status is already sent, and a truncated list must not look complete.
-			panic(http.ErrAbortHandler)
+			h.abortDownload(ctx, err)
 		}
 	}), nil
 }

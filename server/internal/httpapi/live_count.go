@@ -1,15 +1,10 @@
 package httpapi
 
 import (
-	"context"
 	"net/http"
-	"time"
 
-	"github.com/go-chi/chi/v5"
-	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 
-	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/livecount"
 	"rosini.lv/server/internal/refusal"
 )
@@ -32,7 +27,7 @@ func (h *Handlers) watchLiveCount(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, err)
 		return
 	}
-	summary, err := h.getRoutedSummary(r)
+	summary, err := h.Campaigns.GetPublicSummary(r.Context(), getRoutedID(r))
 	if err != nil {
 		h.writeError(w, r, err)
 		return
@@ -43,20 +38,4 @@ func (h *Handlers) watchLiveCount(w http.ResponseWriter, r *http.Request) {
 		return
 	}
 	h.LiveCounts.AddViewer(connection, summary.ID, livecount.Count{SignatureCount: summary.SignatureCount, Status: summary.Status})
-}
-
-// getRoutedSummary returns the public initiative that the path of a browser route names.
-func (h *Handlers) getRoutedSummary(r *http.Request) (initiative.Summary, error) {
-	ctx, cancel := context.WithTimeout(r.Context(), defaultTimeoutSeconds*time.Second)
-	defer cancel()
-	return h.Campaigns.GetPublicSummary(ctx, getRoutedID(r))
-}
-
-// getRoutedID returns the path's id, or uuid.Nil, which names nothing, if it is malformed.
-func getRoutedID(r *http.Request) uuid.UUID {
-	id, err := uuid.Parse(chi.URLParam(r, "id"))
-	if err != nil {
-		return uuid.Nil
-	}
-	return id
 }

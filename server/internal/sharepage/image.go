@@ -1,0 +1,129 @@
+package sharepage
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+
+	"github.com/fogleman/gg"
+
+	"rosini.lv/server/internal/initiative"
+)
+
+// The geometry of the image, in pixels.
+const (
+	imageWidth     = 1200
+	imageHeight    = 630
+	imageMargin    = 72
+	contentWidth   = imageWidth - 2*imageMargin
+	titleTop       = 140
+	titleHeight    = 290
+	progressTop    = 462
+	progressHeight = 20
+	countBaseline  = 562
+	ornamentCell   = 126
+)
+
+const (
+	carmineColor = "#9E3039"
+	whiteColor   = "#FFFFFF"
+	trackColor   = "#FFFFFF47"
+)
+
+// starPoints is the outline of the Auseklis star in a 100×100 box.
+var starPoints = []gg.Point{
+	{X: 30, Y: 0}, {X: 50, Y: 20}, {X: 70, Y: 0}, {X: 70, Y: 30}, {X: 100, Y: 30}, {X: 80, Y: 50}, {X: 100, Y: 70}, {X: 70, Y: 70},
+	{X: 70, Y: 100}, {X: 50, Y: 80}, {X: 30, Y: 100}, {X: 30, Y: 70}, {X: 0, Y: 70}, {X: 20, Y: 50}, {X: 0, Y: 30}, {X: 30, Y: 30},
+}
+
+// ornamentOpacities holds the opacity of each column of stars, from the right edge.
+var ornamentOpacities = []float64{0.11, 0.085, 0.06, 0.04, 0.02}
+
+// GetImage returns an initiative's 1200×630 preview as a PNG file. Its count is at most a minute old.
+func (s *Service) GetImage(ctx context.Context, summary initiative.Summary, language string) ([]byte, error) {
+	t := translator{language}
+	now := s.clock.Now()
+	text := t.describeSummary(summary, now)
+	return s.images.getOrRender(ctx, imageKey{summary.ID, text}, summary.SignatureCount, now, func() ([]byte, error) {
+		return renderImage(text, t.formatNumber(summary.SignatureCount), float64(summary.SignatureCount)/float64(summary.Threshold))
+	})
+}
+
+func renderImage(text summaryText, count string, progress float64) ([]byte, error) {
+	canvas := gg.NewContext(imageWidth, imageHeight)
+	canvas.SetHexColor(carmineColor)
+	canvas.Clear()
+	drawOrnament(canvas)
+
+	canvas.SetHexColor(whiteColor)
+	drawHeader(canvas, text)
+	drawTitle(canvas, text.Title)
+	drawCount(canvas, text, count)
+	drawProgressBar(canvas, progress)
+
+	var file bytes.Buffer
+	if err := canvas.EncodePNG(&file); err != nil {
+		return nil, fmt.Errorf("encode share image: %w", err)
+	}
+	return file.Bytes(), nil
+}
+
+func drawStar(canvas *gg.Context, left, top, size float64) {
+	for _, point := range starPoints {
+		canvas.LineTo(left+point.X*size/100, top+point.Y*size/100)
+	}
+	canvas.ClosePath()
+	canvas.Fill()
+}
+
+func drawOrnament(canvas *gg.Context) {
+	const starSize = ornamentCell * 0.625
+	for columnIndex, opacity := range ornamentOpacities {
+		canvas.SetRGBA(1, 1, 1, opacity)
+		left := imageWidth - starSize/2 - float64(columnIndex)*ornamentCell
+		for top := -starSize / 2; top < imageHeight; top += ornamentCell {
+			drawStar(canvas, left, top, starSize)
+		}
+	}
+}
+
+func drawHeader(canvas *gg.Context, text summaryText) {
+	const top, starSize, baseline = 60, 48, 99
+	drawStar(canvas, imageMargin, top, starSize)
+	canvas.SetFontFace(mustCreateFace(boldFont, 42))
+	canvas.DrawString("Rosini", imageMargin+starSize+14, baseline)
+	canvas.SetFontFace(mustCreateFace(regularFont, 30))
+	canvas.DrawStringAnchored(text.Addressee+" · "+text.Status, imageWidth-imageMargin, baseline-4, 1, 0)
+}
+
+// drawTitle centres the title vertically in its box.
+func drawTitle(canvas *gg.Context, title string) {
+	const baselineRatio = 0.8
+	layout := layOutTitle(title, contentWidth, titleHeight)
+	top := titleTop + (titleHeight-layout.getHeight())/2
+	canvas.SetFontFace(layout.face)
+	for index, line := range layout.lines {
+		canvas.DrawString(line, imageMargin, top+(float64(index)+baselineRatio)*layout.lineHeight)
+	}
+}
+
+func drawCount(canvas *gg.Context, text summaryText, count string) {
+	countFace := mustCreateFace(boldFont, 60)
+	canvas.SetFontFace(countFace)
+	canvas.DrawString(count, imageMargin, countBaseline)
+	canvas.SetFontFace(mustCreateFace(regularFont, 30))
+	canvas.DrawString(text.OfThreshold, imageMargin+measureWidth(countFace, count)+14, countBaseline)
+	canvas.DrawStringAnchored(text.CollectionDate, imageWidth-imageMargin, countBaseline, 1, 0)
+}
+
+func drawProgressBar(canvas *gg.Context, progress float64) {
+	drawBar := func(color string, width float64) {
+		canvas.SetHexColor(color)
+		canvas.DrawRoundedRectangle(imageMargin, progressTop, width, progressHeight, progressHeight/2)
+		canvas.Fill()
+	}
+	drawBar(trackColor, contentWidth)
+	if progress > 0 {
+		drawBar(whiteColor, max(progressHeight, min(progress, 1)*contentWidth))
+	}
+}

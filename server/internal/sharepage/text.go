@@ -1,0 +1,63 @@
+package sharepage
+
+import (
+	"time"
+
+	"rosini.lv/server/internal/calendar"
+	"rosini.lv/server/internal/initiative"
+	"rosini.lv/server/internal/messages"
+)
+
+// translator writes the text of the page and the image in one language.
+type translator struct {
+	Language string
+}
+
+// Translate returns the message "share.<name>".
+func (t translator) Translate(name string) string {
+	return messages.Translate(t.Language, "share."+name, nil)
+}
+
+func (t translator) translateWithCount(name string, count int32) string {
+	return messages.Translate(t.Language, "share."+name, map[string]any{"Count": int(count), "Number": t.formatNumber(count)})
+}
+
+func (t translator) translateWithDate(name string, date time.Time) string {
+	return messages.Translate(t.Language, "share."+name, map[string]any{"Date": calendar.FormatDate(date, t.Language)})
+}
+
+func (t translator) formatNumber(number int32) string {
+	return messages.FormatNumber(t.Language, int(number))
+}
+
+// summaryText is the text that the page and the image share, apart from the count.
+type summaryText struct {
+	Title          string
+	Addressee      string
+	Topic          string
+	Status         string
+	OfThreshold    string
+	CollectionDate string
+}
+
+func (t translator) describeSummary(summary initiative.Summary, now time.Time) summaryText {
+	text := summaryText{
+		Title:       summary.Title,
+		Addressee:   t.Translate("parliament"),
+		Topic:       t.Translate("topic." + string(summary.Topic)),
+		Status:      t.Translate("status." + string(summary.Status)),
+		OfThreshold: t.translateWithCount("of_threshold", summary.Threshold),
+	}
+	if summary.MunicipalityName != nil {
+		text.Addressee = *summary.MunicipalityName
+	}
+	switch {
+	case summary.SubmittedAt != nil:
+		text.CollectionDate = t.translateWithDate("submitted_on", calendar.GetDate(*summary.SubmittedAt))
+	case now.Before(summary.Deadline):
+		text.CollectionDate = t.translateWithDate("open_until", calendar.GetLastDate(summary.Deadline))
+	default:
+		text.CollectionDate = t.translateWithDate("closed_on", calendar.GetLastDate(summary.Deadline))
+	}
+	return text
+}
