@@ -55,6 +55,7 @@ func insertMonthlyDonation(ctx context.Context, server *devserver.Server, userID
 				language, next_charge_date, created_at)
 			VALUES ($1, 'monthly', $2, 'succeeded', 'sample_' || gen_random_uuid(), gen_random_uuid(), '',
 				'lv', ($3::timestamptz AT TIME ZONE 'Europe/Riga') + interval '4 months', $3)
+			ON CONFLICT DO NOTHING
 			RETURNING id, created_at
 		)
 		INSERT INTO donation_payments (donation_id, period_start, status, processor_ref, attempted_at, checked_at)

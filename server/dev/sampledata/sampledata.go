@@ -23,5 +23,8 @@ func InsertIfEmpty(ctx context.Context, server *devserver.Server) error {
 	if err := insertNews(ctx, server); err != nil {
 		return err
 	}
+	if err := insertDonations(ctx, server); err != nil {
+		return err
+	}
 	return server.Services.Initiatives.RefreshTrendingScores(ctx)
 }

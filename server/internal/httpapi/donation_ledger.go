@@ -37,9 +37,7 @@ func (h *Handlers) ExportPaymentLedger(ctx context.Context, request ExportPaymen
 	}
 	return paymentLedgerResponse(func(w io.Writer) {
 		if err := h.Donations.WriteLedger(ctx, w, monthStart, getLanguage(ctx)); err != nil {
-			h.Logger.ErrorContext(ctx, "payment ledger download was aborted", "error", err)
-			// The status is already sent, and a truncated ledger must not look complete.
-			panic(http.ErrAbortHandler)
+			h.abortDownload(ctx, err)
 		}
 	}), nil
 }
