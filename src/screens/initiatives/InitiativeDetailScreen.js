@@ -20,16 +20,22 @@ import { useShareInitiative } from './useShareInitiative';
 
 function InitiativeBody({ initiative }) {
   const { t } = useTranslation();
+  // After the hand-over, readers come for the outcome, so it precedes the text.
+  const isSubmitted = initiative.submitted_at !== null;
+  const timelineCard = (
+    <Card>
+      <AppText variant="cardTitle" role="heading">
+        {t('timeline.title')}
+      </AppText>
+      <InitiativeTimeline initiative={initiative} />
+    </Card>
+  );
 
   return (
     <>
+      {isSubmitted && timelineCard}
       <InitiativeText initiative={initiative} />
-      <Card>
-        <AppText variant="cardTitle" role="heading">
-          {t('timeline.title')}
-        </AppText>
-        <InitiativeTimeline initiative={initiative} />
-      </Card>
+      {!isSubmitted && timelineCard}
     </>
   );
 }

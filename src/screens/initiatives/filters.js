@@ -10,7 +10,7 @@ export const STATUS_FILTERS = [
 
 export const SORT_ICONS = {
   trending: 'trending-up',
-  newest: 'new-box',
+  newest: 'clock-outline',
   most_signed: 'account-multiple-check-outline',
   closing_soon: 'timer-sand',
 };
