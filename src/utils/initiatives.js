@@ -30,10 +30,15 @@ export function formatTarget(initiative) {
   return initiative.municipality_name ?? i18n.t(`target.${initiative.target_type}`);
 }
 
-/** Returns "625 to go", or "Enough signatures". */
+/** Returns "625 to go", "625 short" after expiry, or "Enough signatures". */
 export function formatMissingSignatures(initiative) {
   const count = countMissingSignatures(initiative);
-  return count > 0 ? i18n.t('initiative.toGo', { count }) : i18n.t('initiative.enoughSignatures');
+  if (count === 0) {
+    return i18n.t('initiative.enoughSignatures');
+  }
+  return i18n.t(initiative.status === 'expired' ? 'initiative.short' : 'initiative.toGo', {
+    count,
+  });
 }
 
 /** Returns the date of submission, the date on which collection closed, or the last signable date. */

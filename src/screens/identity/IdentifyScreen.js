@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api/connectivity';
@@ -65,6 +66,14 @@ export function IdentifyScreen({ navigation, route }) {
   const configQuery = useConfig();
   const identification = useStartIdentification(next);
   const isIdentifying = useIsIdentifying();
+  const scrollRef = useRef(null);
+
+  // The error is at the top, and on a small phone the last bank is reached by scrolling.
+  useEffect(() => {
+    if (errorMessage) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [errorMessage]);
 
   function handleMethodPress(method) {
     navigation.setParams({ errorMessage: undefined });
@@ -85,7 +94,7 @@ export function IdentifyScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={t('identity.title')} leading="close">
+    <Screen title={t('identity.title')} leading="close" scrollRef={scrollRef}>
       {errorMessage && <Notice tone="error" title={errorMessage} />}
       <AppText variant="title">{t('identity.heading')}</AppText>
       <AppText variant="bodySmall" color="textSecondary">

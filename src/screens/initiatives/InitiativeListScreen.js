@@ -42,8 +42,8 @@ export function InitiativeListScreen({ navigation }) {
   // Clearing the search needs no delay.
   const params = toListParams(filters, search && debouncedSearch);
   const listQuery = useInitiativeList(params);
-  // The empty state has its own button to start an initiative.
-  const isEmpty = listQuery.data !== undefined && getItems(listQuery.data).length === 0;
+  // On a small phone the floating button would cover the buttons of the empty and error states.
+  const hasInitiatives = getItems(listQuery.data).length > 0;
   const openWizard = () => navigation.navigate('DraftWizard');
 
   function clearFilters() {
@@ -85,9 +85,9 @@ export function InitiativeListScreen({ navigation }) {
             onStart={openWizard}
           />
         }
-        contentContainerStyle={!isEmpty && styles.listContent}
+        contentContainerStyle={hasInitiatives && styles.listContent}
       />
-      {!isEmpty && (
+      {hasInitiatives && (
         <FloatingButton icon="plus" label={t('initiativeList.create')} onPress={openWizard} />
       )}
     </View>

@@ -1,5 +1,5 @@
 import i18n from '../../i18n';
-import { formatTimeLeft, isOpenForSigning } from '../initiatives';
+import { formatMissingSignatures, formatTimeLeft, isOpenForSigning } from '../initiatives';
 
 const INITIATIVE = { status: 'collecting', deadline: '2027-07-10T21:00:00Z', submitted_at: null };
 
@@ -11,6 +11,20 @@ describe('isOpenForSigning', () => {
     ['submitted', '2027-07-01T00:00:00Z', false],
   ])('with status %s at %s is %s', (status, now, expected) => {
     expect(isOpenForSigning({ ...INITIATIVE, status }, Date.parse(now))).toBe(expected);
+  });
+});
+
+describe('formatMissingSignatures', () => {
+  beforeEach(() => i18n.changeLanguage('en'));
+
+  test.each([
+    ['collecting', 375, '1,625 to go'],
+    ['expired', 375, '1,625 short'],
+    ['threshold_reached', 2001, 'Enough signatures'],
+  ])('with status %s and %i of 2,000 signatures is "%s"', (status, signatureCount, expected) => {
+    const initiative = { status, threshold: 2000, signature_count: signatureCount };
+
+    expect(formatMissingSignatures(initiative)).toBe(expected);
   });
 });
 
