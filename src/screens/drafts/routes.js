@@ -1,3 +1,14 @@
-export const screens = [];
+import { DraftSyncListener } from './DraftSyncListener';
+import { DraftWizardScreen } from './DraftWizardScreen';
+import { MyInitiativeDetailScreen } from './MyInitiativeDetailScreen';
 
-export const listeners = [];
+export const screens = [
+  { name: 'DraftWizard', component: DraftWizardScreen, isModal: true },
+  {
+    name: 'MyInitiativeDetail',
+    component: MyInitiativeDetailScreen,
+    path: 'my-initiatives/:initiativeId',
+  },
+];
+
+export const listeners = [DraftSyncListener];

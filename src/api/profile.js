@@ -1,0 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { updateSessionUser } from '../stores/sessionStore';
+import { apiClient } from './client';
+
+/** Changes the profile with `mutate(changes)`, where `changes` is a `ProfileUpdate`. */
+export function useUpdateProfile() {
+  return useMutation({
+    mutationFn: async (changes) => (await apiClient.patch('/me', changes)).data,
+    onSuccess: updateSessionUser,
+  });
+}
