@@ -129,13 +129,14 @@ export function saveAllDrafts(queryClient) {
  * Resolves to the submitted initiative, or to null after a conflict, which the author must see first.
  */
 export function submitDraft(queryClient, key) {
+  // The author has seen any earlier conflict, since its notice is on the screen.
+  updateDraft(key, { isConflictCopy: false });
   return runSerially(async () => {
-    const wasConflictCopy = getDraft(key)?.isConflictCopy;
     // Saving also an unchanged draft detects a change or a deletion on another phone.
     updateDraft(key, { isDirty: true });
     const saved = await saveDraft(queryClient, key);
     const draft = getDraft(key);
-    if (!saved || !draft || draft.isConflictCopy !== wasConflictCopy) {
+    if (!saved || !draft || draft.isConflictCopy) {
       return null;
     }
     const body = { ...toRequestBody(draft.content), submit: true, reply: draft.reply };
@@ -144,7 +145,7 @@ export function submitDraft(queryClient, key) {
       ? await saveInitiative(saved.id, saved.revision, body)
       : saved;
     confirmSave(queryClient, key, draft.content, submitted);
-    updateDraft(key, { reply: '', isConflictCopy: false });
+    updateDraft(key, { reply: '' });
     return submitted;
   });
 }

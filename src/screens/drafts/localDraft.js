@@ -57,16 +57,14 @@ export function getSaveState(draft) {
 }
 
 function applyDraft(initiative, draft) {
-  if (
-    !draft ||
-    (initiative && (isSuperseded(draft, initiative) || !isEditable(initiative.status)))
-  ) {
+  const isLocked = initiative !== undefined && !isEditable(initiative.status);
+  if (!draft || isSuperseded(draft, initiative) || (isLocked && !draft.isDirty)) {
     return initiative;
   }
   return {
     status: 'draft',
-    review_history: [],
-    ...initiative,
+    // Unsaved text of an initiative that was submitted meanwhile becomes a draft of its own.
+    ...(isLocked ? {} : initiative),
     ...draft.content,
     id: draft.id,
     updated_at: draft.updatedAt,

@@ -1,0 +1,3 @@
+export default function registerProfile(api) {
+  api.handle('updateCurrentUser', ({ user, body }) => Object.assign(user, body));
+}
