@@ -14,6 +14,7 @@ import (
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/jobs"
+	"rosini.lv/server/internal/metrics"
 	"rosini.lv/server/internal/notification"
 	"rosini.lv/server/internal/signature"
 )
@@ -43,6 +44,7 @@ type App struct {
 	config       Config
 	dependencies Dependencies
 	queue        *jobs.Queue
+	metrics      *metrics.Metrics
 }
 
 // New connects to the database, migrates it, and builds the services. The caller must call Close.
@@ -57,6 +59,7 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		Jobs:         jobs.NewRegistry(),
 		config:       config,
 		dependencies: dependencies,
+		metrics:      metrics.New(db),
 	}
 	if err := app.initialize(ctx); err != nil {
 		app.Close()
@@ -100,6 +103,7 @@ func (a *App) initialize(ctx context.Context) (err error) {
 
 	a.Handler, err = httpapi.NewRouter(a.Services, httpapi.RouterOptions{
 		ResolvePublicURL: a.dependencies.ResolvePublicURL,
+		Metrics:          a.metrics,
 		TrustedProxies:   a.config.TrustedProxies,
 		NewRateLimiter:   a.dependencies.NewRateLimiter,
 	})

@@ -24,6 +24,7 @@ type Config struct {
 	DatabaseURL            string               `env:"DATABASE_URL,required,notEmpty"`
 	DatabaseMaxConnections int32                `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`
 	HTTPAddress            string               `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress         string               `env:"METRICS_ADDRESS"`
 	PublicURL              string               `env:"PUBLIC_URL,required,notEmpty"`
 	TrustedProxies         []netip.Prefix       `env:"TRUSTED_PROXIES"`
 	LogLevel               slog.Level           `env:"LOG_LEVEL" envDefault:"info"`

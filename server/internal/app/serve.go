@@ -33,6 +33,12 @@ func (a *App) ListenAndServe(ctx context.Context) error {
 
 // Serve answers requests and works jobs until ctx ends, and then lets those in progress finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	stopMetricsServer, err := a.startMetricsServer(ctx)
+	if err != nil {
+		return err
+	}
+	defer stopMetricsServer()
+
 	logger := a.dependencies.Logger
 	runner, err := jobs.NewRunner(a.DB, a.Jobs, logger)
 	if err != nil {
@@ -49,15 +55,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer liveCounts.Wait()
 	defer stopLiveCounts()
 
-	server := &http.Server{
-		Handler:           a.Handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
-	}
+	server := a.newHTTPServer(a.Handler)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	logger.Info("listening", "address", listener.Addr().String())
@@ -71,4 +69,16 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer cancel()
 	// A cancelled job is retried, so only requests need the time to finish.
 	return errors.Join(err, server.Shutdown(shutdownCtx), runner.StopAndCancel(shutdownCtx))
+}
+
+func (a *App) newHTTPServer(handler http.Handler) *http.Server {
+	return &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(a.dependencies.Logger.Handler(), slog.LevelWarn),
+	}
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 
+	"rosini.lv/server/internal/metrics"
 	"rosini.lv/server/internal/refusal"
 )
 
@@ -18,6 +19,7 @@ type RouterOptions struct {
 	TrustedProxies []netip.Prefix
 	// NewRateLimiter returns a limiter for the given number of requests a minute.
 	NewRateLimiter func(requestsPerMinute int) RateLimiter
+	Metrics        *metrics.Metrics
 }
 
 // NewRouter returns the handler of the whole API.
@@ -31,7 +33,7 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 	router.Use(
 		newClientIPMiddleware(options.TrustedProxies),
 		newRequestInfoMiddleware(options.ResolvePublicURL),
-		handlers.logRequests,
+		handlers.newRecordingMiddleware(options.Metrics),
 		handlers.recoverPanics,
 		setDefaultHeaders,
 		handlers.newAddressLimitMiddleware(options.NewRateLimiter(requestsPerAddressPerMinute)),
