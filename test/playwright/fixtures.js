@@ -27,12 +27,13 @@ export const test = base.extend({
   /** Extra environment variables for the dev server. */
   serverEnvironment: [{}, { option: true }],
 
-  baseURL: async ({}, provide) => provide(process.env.PREVIEW_ORIGIN),
+  baseURL: process.env.PREVIEW_ORIGIN,
 
   /** A dev server that this test alone uses, with its own database and clock. */
   server: async ({ hasSampleData, serverEnvironment }, provide, testInfo) => {
-    const { EMPTY_TEMPLATE_DATABASE, SAMPLE_TEMPLATE_DATABASE } = process.env;
-    const templateName = hasSampleData ? SAMPLE_TEMPLATE_DATABASE : EMPTY_TEMPLATE_DATABASE;
+    const templateName = hasSampleData
+      ? process.env.SAMPLE_TEMPLATE_DATABASE
+      : process.env.EMPTY_TEMPLATE_DATABASE;
     const databaseName = await createDatabase(templateName);
     const server = new DevServer(databaseName, serverEnvironment);
     try {
