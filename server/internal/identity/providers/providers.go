@@ -54,7 +54,7 @@ func Load(environment map[string]string) (map[identity.Method]identity.Provider,
 
 func buildSwedbank(reader *settingReader) identity.Provider {
 	return swedbank.Provider{
-		URL:              reader.readURL("URL", swedbank.ProductionURL),
+		URL:              reader.readURL(swedbank.ProductionURL),
 		ClientID:         reader.readRequired("CLIENT_ID"),
 		PrivateKey:       readFile(reader, "PRIVATE_KEY_FILE", banklink.ParsePrivateKey),
 		BankCertificates: readFile(reader, "BANK_CERTIFICATES_FILE", banklink.ParseCertificates),
@@ -63,7 +63,7 @@ func buildSwedbank(reader *settingReader) identity.Provider {
 
 func buildSEB(reader *settingReader) identity.Provider {
 	return seb.Provider{
-		URL:              reader.readURL("URL", seb.ProductionURL),
+		URL:              reader.readURL(seb.ProductionURL),
 		ClientID:         reader.readRequired("CLIENT_ID"),
 		BankCertificates: readFile(reader, "BANK_CERTIFICATES_FILE", banklink.ParseCertificates),
 	}
@@ -71,7 +71,7 @@ func buildSEB(reader *settingReader) identity.Provider {
 
 func buildCitadele(reader *settingReader) identity.Provider {
 	provider := citadele.Provider{
-		URL:              reader.readURL("URL", citadele.ProductionURL),
+		URL:              reader.readURL(citadele.ProductionURL),
 		ClientID:         reader.readRequired("CLIENT_ID"),
 		BankID:           cmp.Or(reader.readOptional("BANK_ID"), citadele.DefaultBankID),
 		PrivateKey:       readFile(reader, "PRIVATE_KEY_FILE", banklink.ParsePrivateKey),
@@ -90,7 +90,7 @@ func buildCitadele(reader *settingReader) identity.Provider {
 
 func buildLuminor(reader *settingReader) identity.Provider {
 	return luminor.Provider{
-		URL:              reader.readURL("URL", luminor.ProductionURL),
+		URL:              reader.readURL(luminor.ProductionURL),
 		ClientID:         reader.readRequired("CLIENT_ID"),
 		PrivateKey:       readFile(reader, "PRIVATE_KEY_FILE", banklink.ParsePrivateKey),
 		BankCertificates: readFile(reader, "BANK_CERTIFICATES_FILE", banklink.ParseCertificates),
@@ -99,7 +99,7 @@ func buildLuminor(reader *settingReader) identity.Provider {
 
 func buildEParaksts(reader *settingReader) identity.Provider {
 	return eparaksts.Provider{
-		URL:          reader.readURL("URL", eparaksts.ProductionURL),
+		URL:          reader.readURL(eparaksts.ProductionURL),
 		ClientID:     reader.readRequired("CLIENT_ID"),
 		ClientSecret: reader.readRequired("CLIENT_SECRET"),
 		ACRValues:    reader.readOptional("ACR_VALUES"),

@@ -38,11 +38,11 @@ func (r *settingReader) readRequired(name string) string {
 }
 
 // readURL requires TLS, except on the loopback interface, where no traffic leaves the host.
-func (r *settingReader) readURL(name, defaultURL string) string {
-	value := cmp.Or(r.readOptional(name), defaultURL)
+func (r *settingReader) readURL(defaultURL string) string {
+	value := cmp.Or(r.readOptional("URL"), defaultURL)
 	parsed, err := url.Parse(value)
 	if err != nil || parsed.Host == "" || (parsed.Scheme != "https" && !isLoopbackHTTP(parsed)) {
-		r.addFailure(name, errors.New("expected an https:// URL"))
+		r.addFailure("URL", errors.New("expected an https:// URL"))
 	}
 	return value
 }
