@@ -4,6 +4,7 @@ import { endSession, updateSessionUser, useIsSignedIn } from '../stores/sessionS
 import { apiClient, fetchJson } from './client';
 
 export const PROFILE_QUERY_KEY = ['me', 'profile'];
+export const SIGN_OUT_MUTATION_KEY = ['signOut'];
 
 /** Starts an identification, and resolves to its `IdentitySession`. */
 export async function createIdentitySession({ method, codeChallenge, returnUrl }) {
@@ -22,7 +23,7 @@ export async function exchangeAuthorizationCode({ sessionId, authorizationCode, 
 }
 
 /** Queries the profile and copies it to the session, from which `useCurrentUser` reads it. */
-export function useProfileQuery() {
+export function useProfileQuery(queryOptions) {
   return useQuery({
     queryKey: PROFILE_QUERY_KEY,
     async queryFn({ signal }) {
@@ -33,12 +34,14 @@ export function useProfileQuery() {
     enabled: useIsSignedIn(),
     // The session keeps the profile in secure storage.
     meta: { persist: false },
+    ...queryOptions,
   });
 }
 
 /** Revokes the token. The session ends on this device even if the server is unreachable. */
 export function useSignOut() {
   return useMutation({
+    mutationKey: SIGN_OUT_MUTATION_KEY,
     mutationFn: () => apiClient.delete('/session'),
     onSettled: endSession,
   });

@@ -2,6 +2,7 @@ import { readApiUrl } from './apiUrl';
 import { createAuthBrowser } from './authBrowser';
 import { fileExport } from './fileExport';
 import { photoPicker } from './photoPicker';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
 
@@ -19,6 +20,7 @@ export function createDeviceServices(overrides = {}) {
     authBrowser: createAuthBrowser(IDENTITY_RETURN_URL),
     share,
     fileExport,
+    push,
     photoPicker,
     // No card processor is configured, so Donate offers the bank transfer only.
     paymentSheet: null,

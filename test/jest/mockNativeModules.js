@@ -2,6 +2,7 @@
 
 // A jest.mock factory can read only the outer variables whose names start with "mock".
 const { device: mockDevice } = require('./device');
+const { createNotificationsMock: mockCreateNotifications } = require('./notificationCenter');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
@@ -71,6 +72,8 @@ jest.mock('expo-localization', () => {
   ];
   return { ...jest.requireActual('expo-localization'), getLocales, useLocales: getLocales };
 });
+
+jest.mock('expo-notifications', () => mockCreateNotifications());
 
 jest.mock('expo-secure-store', () => {
   return {

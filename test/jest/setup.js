@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
 import { device } from './device';
+import { notificationCenter } from './notificationCenter';
 
 // Hermes lacks these APIs, so that code which relies on them must fail here too.
 delete Intl.PluralRules;
@@ -17,5 +18,6 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(async () => {
   jest.clearAllMocks();
   device.reset();
+  notificationCenter.reset();
   await AsyncStorage.clear();
 });

@@ -1,3 +1,7 @@
-export const screens = [];
+import { InboxScreen } from './InboxScreen';
+import { PushListener } from './PushListener';
+import { PushRegistration } from './PushRegistration';
 
-export const listeners = [];
+export const screens = [{ name: 'Inbox', component: InboxScreen, path: 'inbox' }];
+
+export const listeners = [PushRegistration, PushListener];

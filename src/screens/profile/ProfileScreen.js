@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfig } from '../../api/platform';
 import { useSignOut } from '../../api/session';
 import {
   Button,
@@ -17,6 +18,8 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { setLanguage } from '../../stores/settingsStore';
 import { getInitials } from '../../utils/text';
 import { DonationsSection } from '../donations/DonationsSection';
+import { EmailRow } from '../notifications/EmailRow';
+import { NotificationSettingsSection } from '../notifications/NotificationSettingsSection';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
@@ -24,6 +27,7 @@ export function ProfileScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const sendsEmail = useConfig().data?.sends_email;
   const signOut = useSignOut();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
 
@@ -39,12 +43,14 @@ export function ProfileScreen() {
         </RowGroup>
       )}
       <RowGroup>
+        {user && (sendsEmail || user.email !== null) && <EmailRow />}
         <KeyValueRow
           label={t('common.language')}
           value={LANGUAGE_NAMES[i18n.language]}
           onPress={() => setIsLanguageSheetVisible(true)}
         />
       </RowGroup>
+      <NotificationSettingsSection />
       <DonationsSection />
       {user ? (
         <Button

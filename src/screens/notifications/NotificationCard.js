@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { AppText, Badge, Card, IconTile } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { formatRelativeTime } from '../../utils/format';
+import { getKindAppearance } from './notificationKinds';
+
+/** One item of the inbox. `now` is the time in milliseconds from which its age is counted. */
+export function NotificationCard({ notification, now, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { kind, title, note, is_unread: isUnread, created_at: createdAt } = notification;
+  const { icon, tone } = getKindAppearance(kind);
+  // The phone's clock can be behind the server's.
+  const age = formatRelativeTime(Math.min(Date.parse(createdAt), now), now);
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.content}>
+        <AppText variant="label" color={tone}>
+          {t([`inbox.kind.${kind}`, 'inbox.kind.unknown'])}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {title || t('inbox.untitled')}
+        </AppText>
+        {note ? (
+          <View style={[styles.note, { borderLeftColor: colors.outline }]}>
+            <AppText variant="bodySmall" color="textSecondary" numberOfLines={3}>
+              {note}
+            </AppText>
+          </View>
+        ) : null}
+        <View style={styles.footer}>
+          <AppText variant="caption" color="textSecondary">
+            {notification.is_author ? `${age} · ${t('inbox.ownInitiative')}` : age}
+          </AppText>
+          {isUnread && <Badge tone="accent" label={t('inbox.unread')} />}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  content: { flex: 1, gap: SPACING.XS },
+  note: { paddingLeft: SPACING.SM, borderLeftWidth: 3 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.XS,
+  },
+});
