@@ -8,7 +8,10 @@ const DONATE_BUTTON_NAME = /^(Donate|Ziedot) .*\d/;
 
 function sendDonation(server, { token }, kind, amountCents, noncePrefix = 'accepted') {
   const body = { kind, amount_cents: amountCents, nonce: `${noncePrefix}-${randomUUID()}` };
-  const headers = { 'Idempotency-Key': randomUUID() };
+  const headers = {
+    'Idempotency-Key': randomUUID(),
+    'Accept-Language': test.info().project.use.locale,
+  };
   return server.call('POST', '/donations', { token, body, headers });
 }
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { AppText, Card, Footnote, Icon, RowGroup } from '../../components';
-import { Row } from '../../components/ListRow';
+import { AppText, Card, Footnote, Icon, Row, RowGroup } from '../../components';
 import { QR_CODE_COLORS } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { showSnackbar } from '../../stores/snackbarStore';
@@ -27,7 +26,9 @@ function CopyableRow({ label, value, displayValue = value }) {
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="bodyStrong">{displayValue}</AppText>
+        <AppText variant="bodyStrong" style={styles.value}>
+          {displayValue}
+        </AppText>
       </View>
       <Icon name="content-copy" color="textSecondary" />
     </Row>
@@ -85,6 +86,8 @@ export function BankTransferDetails({ details, amountCents }) {
 
 const styles = StyleSheet.create({
   rowText: { flex: 1 },
+  // A Latvian IBAN then fits one line on a phone 320 points wide.
+  value: { fontSize: 15, letterSpacing: -0.3 },
   qrCard: { alignItems: 'center', gap: SPACING.SM },
   // The padding is the code's quiet zone.
   qr: {

@@ -122,7 +122,6 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
         name="customAmount"
         rules={{ validate: validateAmount }}
         label={t('donations.otherAmount')}
-        hideLabel
         placeholder={t('donations.otherAmountPlaceholder', limits)}
         inputMode="decimal"
         returnKeyType="done"

@@ -12,11 +12,11 @@ import {
   OnlineButton,
   ProgressBar,
   QueryContent,
+  Row,
   RowGroup,
   Screen,
   SignedOutState,
 } from '../../components';
-import { Row } from '../../components/ListRow';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useIsSignedIn } from '../../stores/sessionStore';
 import { showSnackbar } from '../../stores/snackbarStore';
@@ -35,7 +35,9 @@ function MonthRow({ total, maxCents, isExporting, onExport }) {
     <Row style={styles.row}>
       <View accessible style={styles.figures}>
         <View style={styles.heading}>
-          <AppText variant="bodyStrong">{month}</AppText>
+          <AppText variant="bodyStrong" style={styles.month}>
+            {month}
+          </AppText>
           <AppText variant="bodyStrong">{formatMoney(sumMonthCents(total))}</AppText>
         </View>
         <ProgressBar value={sumMonthCents(total)} max={maxCents} />
@@ -146,11 +148,7 @@ export function DonationLedgerScreen() {
 const styles = StyleSheet.create({
   row: { gap: SPACING.XS, marginRight: -SPACING.MD },
   figures: { flex: 1, gap: SPACING.SM },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.SM,
-  },
+  heading: { flexDirection: 'row', gap: SPACING.SM },
+  month: { flex: 1 },
   spinner: { width: SIZES.TOUCH_TARGET },
 });
