@@ -1293,6 +1293,58 @@ paths:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Refused' }
 
+  /me/deletion-request:
+    post:
+      operationId: requestDataDeletion
+      summary: Ask for the deletion of the user's data in 14 days, and cancel the monthly donation (idempotent)
+      tags: [account]
+      security: [bearerAuth: []]
+      responses:
+        '200':
+          description: The changed user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Refused' }
+    delete:
+      operationId: cancelDataDeletion
+      summary: Undo the deletion request (idempotent)
+      tags: [account]
+      security: [bearerAuth: []]
+      responses:
+        '200':
+          description: The changed user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Refused' }
+
+  /me/export:
+    get:
+      operationId: exportData
+      summary: Download the user's data as one JSON file
+      tags: [account]
+      security: [bearerAuth: []]
+      x-rate-limit: 10
+      responses:
+        '200':
+          description: The data, as an attachment.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [exported_at, profile, sessions, push_devices, signatures, follows, initiatives, donations]
+                properties:
+                  exported_at: { type: string, format: date-time }
+                  profile: { type: object }
+                  sessions: { type: array, items: { type: object } }
+                  push_devices: { type: array, items: { type: object } }
+                  signatures: { type: array, items: { type: object } }
+                  follows: { type: array, items: { type: object } }
+                  initiatives: { type: array, items: { type: object } }
+                  donations: { type: array, items: { type: object } }
+        default: { $ref: '#/components/responses/Refused' }
+
 components:
   securitySchemes:
     bearerAuth:
@@ -1365,6 +1417,10 @@ components:
           type: array
           items: { $ref: '#/components/schemas/DonationMethod' }
         bank_transfer: { $ref: '#/components/schemas/BankTransferDetails' }
+        privacy_contact:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          description: The operator's name and address, for the privacy notice.
 
     IdentificationMethod:
       type: string
@@ -2054,6 +2110,7 @@ components:
         - identified_at
         - signing_window_ends_at
         - deletion_requested_at
+        - deletion_due_at
       properties:
         id: { type: string, format: uuid }
         full_name: { type: string }
@@ -2074,3 +2131,8 @@ components:
           format: date-time
           description: From this time, signing needs a new identification.
         deletion_requested_at: { type: string, format: date-time, nullable: true }
+        deletion_due_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The request can be undone until this time. The data is deleted in the following night.

@@ -49,3 +49,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/DonationMethod' }
         bank_transfer: { $ref: '#/components/schemas/BankTransferDetails' }
+        privacy_contact:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          description: The operator's name and address, for the privacy notice.

@@ -31,6 +31,7 @@ type Config struct {
 	HashKey                identity.HashKey     `env:"PERSONAL_CODE_HASH_KEY,required,notEmpty"`
 	HandoverKey            identity.HandoverKey `env:"HANDOVER_PUBLIC_KEY,required,notEmpty"`
 	IdentityReturnURLs     []string             `env:"IDENTITY_RETURN_URLS" envDefault:"rosini://identity"`
+	PrivacyContact         string               `env:"PRIVACY_CONTACT"`
 	BucketURL              string               `env:"BUCKET_URL,required,notEmpty"`
 	LiveMaxConnections     int                  `env:"LIVE_MAX_CONNECTIONS" envDefault:"15000"`
 	AppLinks               sharepage.AppLinks

@@ -51,6 +51,7 @@ func convertUser(session identity.Session) User {
 		IdentifiedAt:        session.IdentifiedAt,
 		SigningWindowEndsAt: session.GetSigningWindowEnd(),
 		DeletionRequestedAt: user.DeletionRequestedAt,
+		DeletionDueAt:       account.GetDeletionTime(user),
 		NotificationPreferences: NotificationPreferences{
 			NewInitiatives: user.NotifyNewInitiatives,
 			MySignatures:   user.NotifyMySignatures,

@@ -20,6 +20,7 @@ func (h *Handlers) GetConfig(context.Context, GetConfigRequestObject) (GetConfig
 	return GetConfig200JSONResponse{
 		IdentificationMethods:     convertStrings[IdentificationMethod](h.Identity.ListMethods()),
 		StoresSealedPersonalCodes: h.Identity.HandoverKey.IsSet(),
+		PrivacyContact:            h.Accounts.PrivacyContact,
 		SendsEmail:                h.Notifications.MailSender != nil,
 		DonationMethods:           convertStrings[DonationMethod](h.Donations.ListMethods()),
 		BankTransfer:              convertBankTransfer(h.Donations.BankTransfer),

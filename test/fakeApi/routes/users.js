@@ -24,6 +24,7 @@ export default function registerUsers(api) {
       language: 'en',
       id_method: 'bank_1',
       deletion_requested_at: null,
+      deletion_due_at: null,
     };
     openSigningWindow(user);
     return Object.assign(user, fields);
