@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { identify, press } from '../jest/actions';
 import {
@@ -21,6 +22,17 @@ test('a visitor identifies and continues to the first step', async () => {
   await identify(api.users.create());
 
   expect(await screen.findByText('Who can make this change?')).toBeOnTheScreen();
+});
+
+test('Android’s back button returns to the previous step', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderMyInitiatives({ user: api.users.create() });
+  await openProblemStep();
+  const [, handleBackPress] = addListener.mock.calls[0];
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
 });
 
 describe('a new initiative', () => {
@@ -89,6 +101,17 @@ describe('a new initiative', () => {
     expect(screen.getByLabelText('Problem')).toHaveDisplayValue(PROBLEM);
   });
 
+  test('to a municipality cannot continue until one is chosen', async () => {
+    await press('Start an initiative');
+    await press(/Municipality/, 'radio');
+    await screen.findByLabelText('Search municipalities');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+
+    await press('Next');
+
+    expect(screen.getByText('Choose a municipality to continue')).toBeOnTheScreen();
+  });
+
   test('suggests similar initiatives after the title', async () => {
     const similar = api.initiatives.create({ title: 'Garāks darba laiks bibliotēkām' });
     api.drafts.similar.push(similar);
@@ -141,11 +164,10 @@ describe('the preview', () => {
     expect(screen.getByText(SOLUTION)).toBeOnTheScreen();
   });
 
-  test('disables Submit offline', async () => {
+  test('replaces Submit with “Needs connection” offline', async () => {
     await setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
-    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
   });
 
   test('keeps the text and shows the reason when the submission fails', async () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import en from '../../src/i18n/en.json';
 import { press } from '../jest/actions';
 import { fillField, openTitleStep, renderMyInitiatives, TITLE } from '../jest/draftActions';
 import { api, renderApp, setOffline, waitUntilStored } from '../jest/renderApp';
@@ -138,6 +139,12 @@ describe('the detail', () => {
     await renderDetail(createPublished());
 
     expect(await screen.findByText('Published')).toBeOnTheScreen();
+  });
+
+  test('shows the momentum of a collecting initiative', async () => {
+    await renderDetail(createPublished());
+
+    expect(await screen.findByText(en.momentum.title)).toBeOnTheScreen();
   });
 
   test('does not find another user’s draft', async () => {

@@ -91,7 +91,7 @@ test('a rejected initiative', async ({ app, capture, context, server, t }) => {
   await capture('draft-resubmit-offline');
 });
 
-test('a collecting initiative', async ({ app, capture, server }) => {
+test('a collecting initiative', async ({ app, capture, server, t }) => {
   const author = await app.signIn(AUTHOR);
   const fields = { author_token: author.token, topic: 'transport', signature_count: 1375 };
   await server.createInitiative({ ...CONTENT, ...fields });
@@ -102,6 +102,7 @@ test('a collecting initiative', async ({ app, capture, server }) => {
   await capture('my-initiatives-statuses');
 
   await app.getCard(CONTENT.title).click();
+  await expect(app.getText(t('momentum.title'))).toBeVisible();
   await capture('my-initiative-collecting');
 });
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/ApiError';
+import { useIsOnline } from '../../api/connectivity';
 import {
   AppText,
   Button,
   ButtonRow,
   FieldError,
   Notice,
-  OnlineButton,
   Screen,
   StepProgress,
 } from '../../components';
@@ -52,7 +52,8 @@ function StepHeading({ step, saveState }) {
 function SubmitFooter({ editor, steps }) {
   const { t } = useTranslation();
   const { draft, initiative, submission } = editor;
-  const isResubmission = initiative?.status === 'rejected';
+  const isOnline = useIsOnline();
+  const submitLabel = t(initiative?.status === 'rejected' ? 'drafts.resubmit' : 'drafts.submit');
   const isReplyTooLong = isTooLong('reply', draft.reply);
 
   function handleSubmitPress() {
@@ -75,9 +76,9 @@ function SubmitFooter({ editor, steps }) {
           disabled={submission.isPending}
           onPress={steps.showPreviousStep}
         />
-        <OnlineButton
-          label={t(isResubmission ? 'drafts.resubmit' : 'drafts.submit')}
-          disabled={isReplyTooLong}
+        <Button
+          label={isOnline ? submitLabel : t('common.needsConnection')}
+          disabled={!isOnline || isReplyTooLong}
           loading={submission.isPending}
           onPress={handleSubmitPress}
         />

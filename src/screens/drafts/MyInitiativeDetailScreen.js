@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAuthoredInitiative } from '../../api/drafts';
+import { useInitiative } from '../../api/initiatives';
 import {
   AppText,
   Button,
@@ -10,22 +11,35 @@ import {
   InitiativeText,
   InitiativeTimeline,
   Notice,
-  QueryContent,
+  QueryFallback,
   Screen,
   SignedOutState,
 } from '../../components';
+import { findDraft, useDraftStore } from '../../stores/draftStore';
 import { useIsSignedIn } from '../../stores/sessionStore';
+import { AuthorMomentumCard } from '../campaign/AuthorMomentumCard';
+import { ShareButton } from '../campaign/ShareButton';
 import { DraftActions } from './DraftActions';
 import { isEditable } from './draftRules';
+import { applyDraft } from './localDraft';
 import { RemarkNotice } from './RemarkNotice';
 import { ReviewHistory } from './ReviewHistory';
+
+function PublicShareButton({ initiativeId }) {
+  return <ShareButton initiative={useInitiative(initiativeId).data} />;
+}
 
 function CollectionProgress({ initiative }) {
   const { t } = useTranslation();
 
   return (
     <>
-      {initiative.status !== 'removed' && <InitiativeProgress initiative={initiative} />}
+      {initiative.status !== 'removed' && (
+        <>
+          <InitiativeProgress initiative={initiative} />
+          <AuthorMomentumCard initiativeId={initiative.id} />
+        </>
+      )}
       <Card>
         <AppText variant="cardTitle" role="heading">
           {t('timeline.title')}
@@ -38,7 +52,7 @@ function CollectionProgress({ initiative }) {
 
 function MyInitiativeContent({ initiative }) {
   const { t } = useTranslation();
-  const isPublished = initiative.published_at !== null;
+  const isPublished = Boolean(initiative.published_at);
 
   return (
     <>
@@ -64,14 +78,16 @@ export function MyInitiativeDetailScreen({ navigation, route }) {
   const { initiativeId } = route.params;
   const isSignedIn = useIsSignedIn();
   const query = useAuthoredInitiative(initiativeId);
-  const initiative = query.error?.status === 404 ? undefined : query.data;
+  const localDraft = useDraftStore(() => findDraft(initiativeId));
+  const isLoaded = query.data !== undefined && query.error?.status !== 404;
+  const initiative = isLoaded ? applyDraft(query.data, localDraft) : undefined;
+  const hasPublicPage = Boolean(initiative?.published_at) && initiative.status !== 'removed';
   const title = t('drafts.detail.title');
 
   function renderFooter() {
     if (isEditable(initiative.status)) {
       return <DraftActions initiative={initiative} onDeleted={navigation.goBack} />;
     }
-    const hasPublicPage = initiative.published_at !== null && initiative.status !== 'removed';
     return (
       hasPublicPage && (
         <Button
@@ -90,10 +106,17 @@ export function MyInitiativeDetailScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen title={title} footer={initiative && renderFooter()} onRefresh={query.refetch}>
-      <QueryContent query={query}>
-        {(loadedInitiative) => <MyInitiativeContent initiative={loadedInitiative} />}
-      </QueryContent>
+    <Screen
+      title={title}
+      actions={hasPublicPage && <PublicShareButton initiativeId={initiativeId} />}
+      footer={initiative && renderFooter()}
+      onRefresh={query.refetch}
+    >
+      {initiative ? (
+        <MyInitiativeContent initiative={initiative} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import {
+  AppText,
   Badge,
   Chip,
+  ChipRow,
   Footnote,
   InitiativeHeading,
   InitiativeProgress,
@@ -56,7 +58,7 @@ export function PreviewStep({ editor, onEditStep }) {
 
   return (
     <>
-      <View style={styles.chips}>
+      <ChipRow>
         {EDITABLE_STEPS.map((step) => (
           <Chip
             key={step}
@@ -66,13 +68,18 @@ export function PreviewStep({ editor, onEditStep }) {
             onPress={() => onEditStep(step)}
           />
         ))}
-      </View>
+      </ChipRow>
       <RowGroup>
         <ListRow
           icon="account-eye-outline"
           tone="info"
           title={displayName}
           subtitle={t('drafts.displayName.publicNote')}
+          trailing={
+            <AppText variant="label" color="accent">
+              {t('drafts.displayName.change')}
+            </AppText>
+          }
           onPress={() => setIsNameSheetVisible(true)}
         />
       </RowGroup>
@@ -98,7 +105,6 @@ export function PreviewStep({ editor, onEditStep }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.SM },
   page: { gap: SPACING.MD, padding: SPACING.LG, borderWidth: 1.5, borderRadius: RADIUS.HERO },
   reply: { minHeight: 100 },
 });

@@ -56,13 +56,15 @@ export function getSaveState(draft) {
   return exceedsLimits(draft.content) ? 'tooLong' : 'local';
 }
 
-function applyDraft(initiative, draft) {
+/** Returns the server's `initiative` with the text of `draft` if that is newer. Either may be undefined. */
+export function applyDraft(initiative, draft) {
   const isLocked = initiative !== undefined && !isEditable(initiative.status);
   if (!draft || isSuperseded(draft, initiative) || (isLocked && !draft.isDirty)) {
     return initiative;
   }
   return {
     status: 'draft',
+    review_history: [],
     // Unsaved text of an initiative that was submitted meanwhile becomes a draft of its own.
     ...(isLocked ? {} : initiative),
     ...draft.content,
