@@ -5,21 +5,24 @@ import { Divider } from 'react-native-paper';
 import { useSignedInitiatives } from '../../api/signatures';
 import { AppText, Icon, InitiativeCard, QueryList } from '../../components';
 import { formatDate } from '../../utils/format';
+import { ReceiptStub } from '../campaign/ReceiptStub';
 import { EmptyActivity } from './EmptyActivity';
 
 function SignedCard({ initiative }) {
   const { t } = useTranslation();
 
   return (
-    <InitiativeCard initiative={initiative}>
-      <Divider bold />
-      <View style={styles.signature}>
-        <Icon name="check-circle" size={16} color="success" />
-        <AppText variant="captionStrong" color="success" style={styles.signatureText}>
-          {t('signing.signedOn', { date: formatDate(initiative.signed_at) })}
-        </AppText>
-      </View>
-    </InitiativeCard>
+    <ReceiptStub initiativeId={initiative.id} receiptCode={initiative.receipt_code}>
+      <InitiativeCard initiative={initiative}>
+        <Divider bold />
+        <View style={styles.signature}>
+          <Icon name="check-circle" size={16} color="success" />
+          <AppText variant="captionStrong" color="success" style={styles.signatureText}>
+            {t('signing.signedOn', { date: formatDate(initiative.signed_at) })}
+          </AppText>
+        </View>
+      </InitiativeCard>
+    </ReceiptStub>
   );
 }
 

@@ -1,25 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { usePrefetchDailyCounts } from '../../api/campaign';
 import { useCachedInitiativeSummary, useInitiative } from '../../api/initiatives';
+import { initiativeKeys } from '../../api/queryKeys';
+import { useSigningStatus } from '../../api/signatures';
 import {
   AppText,
   Card,
   EmptyState,
-  IconButton,
   InitiativeHeading,
-  InitiativeProgress,
   InitiativeText,
   InitiativeTimeline,
   ListSkeleton,
   QueryFallback,
   Screen,
 } from '../../components';
+import { AuthorMomentumCard } from '../campaign/AuthorMomentumCard';
+import { LiveProgress } from '../campaign/LiveProgress';
+import { ShareButton } from '../campaign/ShareButton';
+import { SignatureChart } from '../campaign/SignatureChart';
+import { VerificationSection } from '../campaign/VerificationSection';
+import { InitiativeNewsSection } from '../news/InitiativeNewsSection';
 import { SignButton } from '../signing/SignButton';
 import { FollowButton } from './FollowButton';
-import { useShareInitiative } from './useShareInitiative';
 
 function InitiativeBody({ initiative }) {
   const { t } = useTranslation();
+  const isAuthor = useSigningStatus(initiative.id).data?.is_author;
+  const getEventNote = ({ note, receipt_list_sha256: digest }) =>
+    [note, digest && t('campaign.listDigest', { digest })].filter(Boolean).join('\n');
   // After the hand-over, readers come for the outcome, so it precedes the text.
   const isSubmitted = initiative.submitted_at !== null;
   const timelineCard = (
@@ -27,15 +37,18 @@ function InitiativeBody({ initiative }) {
       <AppText variant="cardTitle" role="heading">
         {t('timeline.title')}
       </AppText>
-      <InitiativeTimeline initiative={initiative} />
+      <InitiativeTimeline initiative={initiative} getNote={getEventNote} />
     </Card>
   );
 
   return (
     <>
+      {isAuthor && <AuthorMomentumCard initiativeId={initiative.id} />}
       {isSubmitted && timelineCard}
       <InitiativeText initiative={initiative} />
       {!isSubmitted && timelineCard}
+      <InitiativeNewsSection initiativeId={initiative.id} />
+      <VerificationSection initiativeId={initiative.id} />
     </>
   );
 }
@@ -54,11 +67,11 @@ function RemovalNotice({ initiative }) {
 }
 
 export function InitiativeDetailScreen({ route }) {
-  const { t } = useTranslation();
   const { initiativeId } = route.params;
+  const queryClient = useQueryClient();
   const detailQuery = useInitiative(initiativeId);
   const summary = useCachedInitiativeSummary(initiativeId);
-  const shareInitiative = useShareInitiative();
+  usePrefetchDailyCounts(initiativeId);
   const detail = detailQuery.data;
   // A list's summary fills the top of the screen while the text loads, and offline.
   const initiative = detail ?? summary;
@@ -83,19 +96,18 @@ export function InitiativeDetailScreen({ route }) {
       actions={
         <>
           <FollowButton initiativeId={initiativeId} />
-          <IconButton
-            icon="share-variant-outline"
-            label={t('common.share')}
-            disabled={!detail}
-            onPress={() => shareInitiative(detail)}
-          />
+          <ShareButton initiative={detail} />
         </>
       }
       footer={<SignButton initiative={initiative} />}
-      onRefresh={detailQuery.refetch}
+      onRefresh={() =>
+        queryClient.refetchQueries({ queryKey: initiativeKeys.detail(initiativeId) })
+      }
     >
       <InitiativeHeading initiative={initiative} />
-      <InitiativeProgress initiative={initiative} />
+      <LiveProgress initiative={initiative}>
+        <SignatureChart initiative={initiative} />
+      </LiveProgress>
       {detail ? (
         <InitiativeBody initiative={detail} />
       ) : (

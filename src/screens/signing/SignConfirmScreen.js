@@ -29,6 +29,7 @@ export function SignConfirmScreen({ navigation, route }) {
         navigation.replace('SignSuccess', {
           initiativeId,
           signatureNumber: signature.signature_count,
+          receiptCode: signature.receipt_code,
         }),
     });
   }

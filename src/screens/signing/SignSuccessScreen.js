@@ -13,11 +13,12 @@ import {
 import { useCurrentUser } from '../../stores/sessionStore';
 import { formatMissingSignatures } from '../../utils/initiatives';
 import { getFirstName } from '../../utils/text';
+import { ReceiptRow } from '../campaign/ReceiptRow';
 import { useShareInitiative } from '../initiatives/useShareInitiative';
 
 export function SignSuccessScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { initiativeId, signatureNumber } = route.params;
+  const { initiativeId, signatureNumber, receiptCode } = route.params;
   const user = useCurrentUser();
   const { data: initiative } = useInitiative(initiativeId);
   const shareInitiative = useShareInitiative();
@@ -53,13 +54,7 @@ export function SignSuccessScreen({ navigation, route }) {
         />
       )}
       <RowGroup>
-        <ListRow
-          icon="receipt-text-check-outline"
-          tone="success"
-          title={t('signing.receiptTitle')}
-          subtitle={t('signing.receiptSubtitle')}
-          onPress={() => navigation.navigate('Receipt', { initiativeId })}
-        />
+        <ReceiptRow initiativeId={initiativeId} receiptCode={receiptCode} />
         <ListRow
           icon="heart"
           tone="accent"
