@@ -47,6 +47,8 @@ export function openLiveSocket(url, { onMessage, onDisconnect }) {
 
   function connect() {
     socket = new WebSocket(url);
+    // A close event follows every error, so that one handler covers both.
+    socket.onerror = () => {};
     socket.onclose = scheduleReconnect;
     socket.onmessage = (event) => {
       failureCount = 0;
