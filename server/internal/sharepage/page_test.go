@@ -1,6 +1,8 @@
 package sharepage_test
 
 import (
+	"crypto/sha256"
+	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -89,13 +91,12 @@ func TestGetSharePage_NamesEachPublishedStatus(t *testing.T) {
 
 func TestGetSharePage_ShowsReceiptListDigest(t *testing.T) {
 	server := apitest.NewServer(t)
-	initiativeID := server.CreateInitiative(fixtures.Initiative{Status: initiative.Submitted})
-	digest := strings.Repeat("ab", 32)
-	server.ExecuteSQL("UPDATE initiative_events SET receipt_list_sha256 = $1 WHERE kind = 'submitted'", digest)
+	initiativeID := server.CreateInitiative(fixtures.Initiative{Status: initiative.Submitted, SignatureCount: 3})
+	receiptList := server.NewVisitor().Get("/initiatives/" + initiativeID.String() + "/receipts.txt").Body
 
 	response := server.NewVisitor().Get("/i/" + initiativeID.String())
 
-	assert.Contains(t, string(response.Body), "<code>"+digest+"</code>")
+	assert.Contains(t, string(response.Body), fmt.Sprintf("<code>%x</code>", sha256.Sum256(receiptList)))
 }
 
 func TestGetSharePage_LinksToConfiguredStore(t *testing.T) {

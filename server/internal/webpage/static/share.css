@@ -44,6 +44,8 @@ progress::-moz-progress-bar { border-radius: 4px; background: var(--progress); }
 .timeline .done::after { content: ''; position: absolute; top: 5px; left: 8px; width: 4px; height: 8px; border: solid var(--surface); border-width: 0 2px 2px 0; rotate: 45deg; }
 .timeline .stopped::after { content: ''; position: absolute; top: 10px; left: 6px; width: 10px; height: 2px; background: var(--surface); }
 .timeline .pending { color: var(--text-secondary); }
+.timeline .prose, .timeline .digest { padding-top: 4px; }
+.timeline .prose { font-size: 0.9375rem; }
 
 .qr-code { display: none; }
 
