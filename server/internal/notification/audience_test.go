@@ -137,7 +137,7 @@ func TestFanOut_RespectsEachPreference(t *testing.T) {
 			recordEvent(t, server, server.CreateInitiative(fixtures.Initiative{}), database.EventKindPublished)
 			recordEvent(t, server, followedID, database.EventKindSubmitted)
 			recordEvent(t, server, server.CreateInitiative(fixtures.Initiative{AuthorID: &user.UserID}), database.EventKindRejected)
-			publishNews(t, server, "News")
+			publishNews(server, "News")
 
 			require.Len(t, listPushedTokens(server), len(governedKinds)-1)
 			pushedKinds := mapSlice(server.PushSender.ListPushes(), func(push notification.Push) notification.Kind { return push.Kind })
@@ -161,16 +161,29 @@ func TestNews_PushShowsTitle(t *testing.T) {
 	server := apitest.NewServer(t)
 	signInWithDevice(server, "device")
 
-	publishNews(t, server, "Committee backs a deposit")
+	publishNews(server, "Committee backs a deposit")
 
 	assert.Equal(t, "Committee backs a deposit", requireOnePush(t, server).Body)
+}
+
+func TestNews_EditSendsNoSecondMessage(t *testing.T) {
+	server := apitest.NewServer(t)
+	user := signInWithDevice(server, "device")
+	newsID := publishNews(server, "News")
+	markRead(user, server.Clock.Now())
+	advanceClock(server, time.Minute)
+
+	server.SignInModerator().Put("/moderation/news/"+newsID.String(), apitest.JSON{"title": "Edited", "body": "Body"}).RequireStatus(http.StatusOK)
+
+	assert.Len(t, listPushedTokens(server), 1)
+	assert.Equal(t, []bool{false}, listUnreadFlags(user))
 }
 
 func TestBroadcast_SendsNoEmail(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.ConfirmEmail(server.SignInCitizen(), "anna@example.lv")
 
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 	recordEvent(t, server, server.CreateInitiative(fixtures.Initiative{}), database.EventKindPublished)
 
 	assert.Empty(t, listMailedAddresses(server))

@@ -138,7 +138,7 @@ func TestFanOut_ReachesEachDeviceOnceAcrossPages(t *testing.T) {
 	server := apitest.NewServer(t)
 	insertUsersWithDevices(server, 1201)
 
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 
 	tokens := listPushedTokens(server)
 	assert.Len(t, tokens, 1201)
@@ -166,7 +166,7 @@ func TestFanOut_ContinuesOnAnotherInstanceAfterStop(t *testing.T) {
 		var callCount atomic.Int32
 		server := apitest.NewServer(t, sharedDatabase, withHangingGateway(&callCount))
 		insertUsersWithDevices(server, 501)
-		publishNews(t, server, "News")
+		publishNews(server, "News")
 		require.Eventually(t, func() bool { return callCount.Load() == 2 }, waitTimeout, pollInterval)
 	})
 
@@ -180,7 +180,7 @@ func TestHangingGateway_DoesNotBlockEmail(t *testing.T) {
 	var callCount atomic.Int32
 	server := apitest.NewServer(t, withHangingGateway(&callCount))
 	insertUsersWithDevices(server, 2500)
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 	require.Eventually(t, func() bool { return callCount.Load() == 4 }, waitTimeout, pollInterval)
 
 	notifyFollowers(t, server, signInWithEmail(server, "follower@example.lv"))

@@ -16,7 +16,6 @@ import (
 	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/httpapi"
 	"rosini.lv/server/internal/initiative"
-	"rosini.lv/server/internal/news"
 	"rosini.lv/server/internal/notification"
 )
 
@@ -81,13 +80,10 @@ func enqueueJob(t *testing.T, server *apitest.Server, args river.JobArgs) {
 }
 
 // publishNews publishes an item a minute later, and does not wait for its jobs.
-func publishNews(t *testing.T, server *apitest.Server, title string) uuid.UUID {
-	t.Helper()
+func publishNews(server *apitest.Server, title string) uuid.UUID {
 	advanceClock(server, time.Minute)
-	newsID := uuid.New()
-	server.ExecuteSQL("INSERT INTO news_items (id, title, body, published_at) VALUES ($1, $2, 'Body', $3)", newsID, title, server.Clock.Now())
-	enqueueJob(t, server, news.PublishedArgs{NewsID: newsID})
-	return newsID
+	response := server.SignInModerator().Post("/moderation/news", apitest.JSON{"title": title, "body": "Body"})
+	return apitest.DecodeBody[httpapi.NewsItem](response, http.StatusCreated).ID
 }
 
 func advanceClock(server *apitest.Server, duration time.Duration) {

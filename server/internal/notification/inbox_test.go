@@ -39,7 +39,7 @@ func TestListInbox_MergesEventsAndNewsLatestFirst(t *testing.T) {
 	server := apitest.NewServer(t)
 	user := server.SignInCitizen()
 	notifyFollowers(t, server, user)
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 	recordEvent(t, server, server.CreateInitiative(fixtures.Initiative{}), database.EventKindPublished)
 
 	assert.Equal(t, []string{"new_initiative", "news", "threshold_reached"}, listInboxKinds(user))
@@ -48,7 +48,7 @@ func TestListInbox_MergesEventsAndNewsLatestFirst(t *testing.T) {
 func TestListInbox_OmitsWhatPrecedesAccountAndFollow(t *testing.T) {
 	server := apitest.NewServer(t)
 	initiativeID := notifyFollowers(t, server)
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 	advanceClock(server, time.Minute)
 	user := server.SignInCitizen()
 
@@ -64,7 +64,7 @@ func TestListInbox_KeepsOnlyPersonalEventsWhenPreferencesAreOff(t *testing.T) {
 		turnOffPreference(user, preference)
 	}
 	notifyFollowers(t, server, user)
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 	recordEvent(t, server, server.CreateInitiative(fixtures.Initiative{}), database.EventKindPublished)
 
 	assert.Equal(t, []string{"threshold_reached"}, listInboxKinds(user))
@@ -115,9 +115,9 @@ func TestListInbox_PagesThroughItemsOfEqualTime(t *testing.T) {
 func TestMarkInboxRead_LeavesLaterItemUnread(t *testing.T) {
 	server := apitest.NewServer(t)
 	user := server.SignInCitizen()
-	publishNews(t, server, "Seen")
+	publishNews(server, "Seen")
 	seen := listInbox(user)[0]
-	publishNews(t, server, "Published while the inbox was open")
+	publishNews(server, "Published while the inbox was open")
 
 	markRead(user, seen.CreatedAt)
 
@@ -127,7 +127,7 @@ func TestMarkInboxRead_LeavesLaterItemUnread(t *testing.T) {
 func TestMarkInboxRead_NeverMovesBack(t *testing.T) {
 	server := apitest.NewServer(t)
 	user := server.SignInCitizen()
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 	markRead(user, server.Clock.Now())
 
 	markRead(user, apitest.StartTime)
@@ -140,7 +140,7 @@ func TestMarkInboxRead_DoesNotCoverFutureItems(t *testing.T) {
 	user := server.SignInCitizen()
 	markRead(user, apitest.StartTime.AddDate(1, 0, 0))
 
-	publishNews(t, server, "News")
+	publishNews(server, "News")
 
 	assert.Equal(t, []bool{true}, listUnreadFlags(user))
 }
