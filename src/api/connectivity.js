@@ -53,7 +53,8 @@ export function startConnectivityMonitor(apiUrl) {
       cancelCheck();
       onlineManager.setOnline(false);
       recoveryTimer = setTimeout(checkServer, RECOVERY_INTERVAL_MS);
-    } else if (!onlineManager.isOnline()) {
+    } else {
+      // This also runs at launch, when a fresh cache would send no request that could fail.
       checkServer();
     }
   });

@@ -12,10 +12,12 @@ function setDeviceConnected(isConnected) {
   device.connectionListeners.forEach((listener) => listener(device.getConnectionState()));
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
   requestHealth = jest.spyOn(axios, 'get').mockResolvedValue({ status: 200 });
   stopMonitor = startConnectivityMonitor('https://rosini.example');
+  await jest.advanceTimersByTimeAsync(0);
+  requestHealth.mockClear();
 });
 
 afterEach(() => {
@@ -25,6 +27,16 @@ afterEach(() => {
 
 test('is offline when the device loses its network', () => {
   setDeviceConnected(false);
+
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+test('is offline after a launch at which the server does not answer', async () => {
+  stopMonitor();
+  requestHealth.mockRejectedValue(new Error('connection refused'));
+
+  stopMonitor = startConnectivityMonitor('https://rosini.example');
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(onlineManager.isOnline()).toBe(false);
 });
