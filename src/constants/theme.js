@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { DARK_COLORS, LIGHT_COLORS, ON_FILL_COLORS } from './colors';
 
@@ -32,20 +32,28 @@ export const TYPOGRAPHY = {
   tab: { fontFamily: FONTS.MEDIUM, fontSize: 12, lineHeight: 16 },
 };
 
-/** Maps the palette onto Paper's colour roles, so that no Paper component shows its default purple. */
-function createTheme(baseTheme, palette) {
+/**
+ * Maps the palette onto Paper's colour roles, so that no Paper component shows its default purple.
+ * Paper's Babel plugin has no mapping for `MD3DarkTheme`, whose import would bundle all of Paper.
+ */
+function createTheme(palette, { dark }) {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({
       config: { fontFamily: FONTS.MEDIUM, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       ...ON_FILL_COLORS,
       onBackground: palette.text,
       onSurface: palette.text,
       onSurfaceVariant: palette.textSecondary,
+      surfaceDisabled: palette.outline,
+      onSurfaceDisabled: palette.outlineStrong,
+      onError: palette.onPrimary,
+      onErrorContainer: palette.error,
       surfaceVariant: palette.neutralContainer,
       outlineVariant: palette.outline,
       primaryContainer: palette.neutralContainer,
@@ -68,5 +76,5 @@ function createTheme(baseTheme, palette) {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, { dark: false });
+export const DARK_THEME = createTheme(DARK_COLORS, { dark: true });
