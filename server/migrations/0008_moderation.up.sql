@@ -4,7 +4,8 @@ CREATE INDEX initiatives_by_waiting_time
     WHERE status IN ('in_review', 'threshold_reached', 'submitted');
 
 CREATE TYPE audit_action AS ENUM (
-    'deadline_extended', 'cover_sheet_exported', 'count_repaired', 'threshold_changed', 'role_granted', 'role_revoked'
+    'deadline_extended', 'cover_sheet_exported', 'ledger_exported', 'count_repaired', 'threshold_changed',
+    'role_granted', 'role_revoked'
 );
 
 -- What the audit log holds beyond initiative_events.
