@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../api/connectivity';
+import { useExportHandoverDocument } from '../../api/moderation';
+import { Button, Footnote, Icon, ListRow, Notice, RowGroup } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { countSigningMinutesLeft } from '../signing/signingRules';
+
+const COUNTDOWN_INTERVAL_MS = 10_000;
+const FILE_NAME_ID_LENGTH = 8;
+
+const DOCUMENTS = [
+  {
+    name: 'signerList',
+    icon: 'table-account',
+    resource: 'signatures.csv',
+    fileNameSuffix: 'paraksti.csv',
+    mimeType: 'text/csv',
+  },
+  {
+    name: 'coverSheet',
+    icon: 'file-document-outline',
+    resource: 'cover-sheet.html',
+    fileNameSuffix: 'titullapa.html',
+    mimeType: 'text/html',
+  },
+];
+
+/** The rows that export the signer list and the cover sheet of a submitted initiative. */
+export function HandoverDocuments({ initiative }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const user = useCurrentUser();
+  const needsIdentification = countSigningMinutesLeft(user, useNow(COUNTDOWN_INTERVAL_MS)) === 0;
+  const documentExport = useExportHandoverDocument(initiative.id);
+
+  function openIdentify() {
+    documentExport.reset();
+    navigation.navigate('Identify');
+  }
+
+  // The device's clock may be wrong, so the request is always sent and the server decides.
+  function exportDocument({ resource, fileNameSuffix, mimeType }) {
+    const fileName = `rosini-${initiative.id.slice(0, FILE_NAME_ID_LENGTH)}-${fileNameSuffix}`;
+    documentExport.mutate(
+      { resource, fileName, mimeType },
+      { onError: needsIdentification ? openIdentify : undefined },
+    );
+  }
+
+  return (
+    <>
+      {(needsIdentification || documentExport.isError) && (
+        <Notice
+          tone={documentExport.isError ? 'error' : 'info'}
+          message={t(`moderation.handover.${documentExport.isError ? 'failed' : 'identifyAgain'}`)}
+        >
+          <Button variant="outline" compact label={t('common.identify')} onPress={openIdentify} />
+        </Notice>
+      )}
+      <RowGroup title={t('moderation.handover.title')}>
+        {DOCUMENTS.map((handoverDocument) => (
+          <ListRow
+            key={handoverDocument.name}
+            icon={handoverDocument.icon}
+            tone="info"
+            title={t(`moderation.handover.${handoverDocument.name}`)}
+            subtitle={t(`moderation.handover.${handoverDocument.name}Summary`)}
+            trailing={<Icon name="tray-arrow-down" size={22} color="textSecondary" />}
+            loading={
+              documentExport.isPending &&
+              documentExport.variables.resource === handoverDocument.resource
+            }
+            disabled={!isOnline || documentExport.isPending}
+            onPress={() => exportDocument(handoverDocument)}
+          />
+        ))}
+      </RowGroup>
+      <Footnote icon="lock-outline">{t('moderation.handover.privacyNote')}</Footnote>
+    </>
+  );
+}

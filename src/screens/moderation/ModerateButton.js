@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useIsModerator } from '../../api/moderation';
+import { IconButton } from '../../components';
+
+/** The header button from a public initiative to its moderation. It renders nothing for other roles. */
+export function ModerateButton({ initiativeId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return useIsModerator() ? (
+    <IconButton
+      icon="shield-edit-outline"
+      label={t('moderation.moderate')}
+      onPress={() => navigation.navigate('ModerationInitiative', { initiativeId })}
+    />
+  ) : null;
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInitiativeList } from '../../api/initiatives';
+import { EmptyState, InitiativeCard, QueryList, Screen, SearchField } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+const SEARCH_DELAY_MS = 300;
+
+/** Finds a published initiative in any status, and opens its moderation. */
+export function ModerationSearchScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const listQuery = useInitiativeList({ status: 'all', sort: 'newest', search: search || null });
+
+  return (
+    <Screen title={t('moderation.search.title')} scrollable={false}>
+      <QueryList
+        query={listQuery}
+        renderItem={({ item }) => (
+          <InitiativeCard
+            initiative={item}
+            onPress={() => navigation.navigate('ModerationInitiative', { initiativeId: item.id })}
+          />
+        )}
+        header={
+          <SearchField
+            label={t('moderation.search.label')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
+        empty={
+          <EmptyState
+            icon="magnify"
+            title={t('moderation.search.emptyTitle')}
+            message={t('moderation.search.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
