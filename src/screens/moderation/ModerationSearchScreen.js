@@ -5,13 +5,11 @@ import { useInitiativeList } from '../../api/initiatives';
 import { EmptyState, InitiativeCard, QueryList, Screen, SearchField } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
-const SEARCH_DELAY_MS = 300;
-
 /** Finds a published initiative in any status, and opens its moderation. */
 export function ModerationSearchScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim());
   const listQuery = useInitiativeList({ status: 'all', sort: 'newest', search: search || null });
 
   return (

@@ -1,0 +1,237 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { toRigaDate } from '../../src/utils/dates';
+import { createRefusal } from '../fakeApi/responses';
+import { identify, press, renderInitiative } from '../jest/actions';
+import {
+  createModerator,
+  listBodies,
+  renderModeratedInitiative,
+  renderModeration,
+} from '../jest/moderation';
+import { api } from '../jest/renderApp';
+
+const ACTION_NAMES = [
+  'Record submission',
+  'Record outcome',
+  'Extend the deadline',
+  'Remove the initiative',
+  'Signer list',
+];
+
+const typeText = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Opens a submitted initiative with a fake `fileExport`, and returns its `exportFile`. */
+async function renderHandover({ user = createModerator(), exportFile = jest.fn() } = {}) {
+  const initiative = api.moderation.createPublished({ status: 'submitted' });
+  await renderModeratedInitiative(initiative, { user, services: { fileExport: { exportFile } } });
+  return { initiative, exportFile };
+}
+
+test.each([
+  ['collecting', ['Extend the deadline', 'Remove the initiative']],
+  ['threshold_reached', ['Record submission', 'Extend the deadline', 'Remove the initiative']],
+  ['submitted', ['Record outcome', 'Signer list']],
+  ['expired', ['Remove the initiative']],
+  ['accepted', []],
+])('the status %s offers %j', async (status, expectedNames) => {
+  await renderModeratedInitiative(api.moderation.createPublished({ status }));
+
+  expect(ACTION_NAMES.filter((name) => screen.queryByText(name))).toEqual(expectedNames);
+});
+
+test("a moderator opens an initiative's moderation from its public page", async () => {
+  await renderInitiative(api.moderation.createPublished(), { user: createModerator() });
+
+  await press('Moderate');
+
+  expect(await screen.findByText('Extend the deadline')).toBeOnTheScreen();
+});
+
+test('a citizen has no Moderate button', async () => {
+  await renderInitiative(api.initiatives.create(), { user: api.users.create() });
+
+  expect(screen.queryByRole('button', { name: 'Moderate' })).not.toBeOnTheScreen();
+});
+
+test('the search finds an expired initiative', async () => {
+  const initiative = api.moderation.createPublished({ status: 'expired', title: 'Finanšu pratība' });
+  await renderModeration();
+  await press('Find an initiative');
+
+  await typeText('Search published initiatives', 'finanšu');
+  await press(initiative.title);
+
+  expect(await screen.findByText('Remove the initiative')).toBeOnTheScreen();
+});
+
+test('recording the submission from its queue offers the hand-over documents', async () => {
+  const initiative = api.moderation.createPublished({ status: 'threshold_reached' });
+  await renderModeration();
+  await press('Submit · 1', 'tab');
+  await press(initiative.title);
+
+  await press('Record submission');
+  await typeText('Public note (optional)', 'Nodota kancelejā');
+  await press('Record as submitted');
+  await press('Confirm');
+
+  expect(await screen.findByText('Signer list')).toBeOnTheScreen();
+  expect(listBodies('recordInitiativeStatus')).toEqual([
+    { status: 'submitted', effective_date: toRigaDate(Date.now()), public_note: 'Nodota kancelejā' },
+  ]);
+});
+
+test('an outcome must be chosen', async () => {
+  await renderHandover();
+  await press('Record outcome');
+
+  await press('Publish the outcome');
+
+  expect(await screen.findByText('Choose what was decided')).toBeOnTheScreen();
+});
+
+test('the chosen outcome is recorded', async () => {
+  const { initiative } = await renderHandover();
+  await press('Record outcome');
+
+  await press('Declined', 'radio');
+  await press('Publish the outcome');
+  await press('Confirm');
+
+  await screen.findByText('Outcome recorded');
+  expect(initiative.status).toBe('declined');
+});
+
+test("a refused date shows the server's reason and keeps the note", async () => {
+  await renderModeratedInitiative(api.moderation.createPublished({ status: 'threshold_reached' }));
+  api.handle('recordInitiativeStatus', () =>
+    createRefusal(422, 'validation_failed', 'Check the marked fields.', {
+      fields: { effective_date: 'The date cannot be in the future' },
+    }),
+  );
+  await press('Record submission');
+  await typeText('Public note (optional)', 'Nodota kancelejā');
+
+  await press('Record as submitted');
+  await press('Confirm');
+
+  expect(await screen.findByText('The date cannot be in the future')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Nodota kancelejā')).toBeOnTheScreen();
+});
+
+test('an extension counts from the current last day', async () => {
+  const year = new Date().getFullYear() + 1;
+  const deadline = `${year}-01-31T22:00:00Z`;
+  await renderModeratedInitiative(api.moderation.createPublished({ deadline }));
+  await press('Extend the deadline');
+  await press('New last day');
+
+  await press('+3 months');
+  await press('Extend');
+  await press('Confirm');
+
+  await screen.findByText(`Until 30 Apr ${year}`);
+  expect(listBodies('extendDeadline')).toEqual([{ deadline_date: `${year}-04-30`, public_note: '' }]);
+});
+
+test('a removal needs a reason', async () => {
+  await renderModeratedInitiative(api.moderation.createPublished());
+  await press('Remove the initiative');
+
+  await press('Remove');
+
+  expect(await screen.findByText('Give the reason for the removal')).toBeOnTheScreen();
+});
+
+test('a removal sends its reason', async () => {
+  await renderModeratedInitiative(api.moderation.createPublished());
+  await press('Remove the initiative');
+
+  await typeText('Public reason', 'Prettiesisks saturs');
+  await press('Remove');
+  await press('Confirm');
+
+  await screen.findByText('Initiative removed');
+  expect(listBodies('recordInitiativeStatus')).toEqual([
+    { status: 'removed', public_note: 'Prettiesisks saturs' },
+  ]);
+});
+
+test.each([
+  ['Signer list', 'signatures.csv', 'text/csv'],
+  ['Cover sheet', 'cover-sheet.html', 'text/html'],
+])('"%s" exports %s with the token', async (name, resource, mimeType) => {
+  const { initiative, exportFile } = await renderHandover();
+
+  await press(name);
+
+  await waitFor(() =>
+    expect(exportFile).toHaveBeenCalledWith(
+      expect.objectContaining({
+        mimeType,
+        url: `${api.url}/moderation/initiatives/${initiative.id}/${resource}`,
+        headers: expect.objectContaining({ Authorization: expect.stringMatching(/^Bearer /) }),
+      }),
+    ),
+  );
+});
+
+test('a failed export is shown', async () => {
+  await renderHandover({ exportFile: jest.fn().mockRejectedValue(new Error('status 500')) });
+
+  await press('Signer list');
+
+  expect(await screen.findByText(/The export failed/)).toBeOnTheScreen();
+});
+
+test('an export after 10 minutes leads through a new identification and back', async () => {
+  const user = createModerator();
+  api.users.expireSigningWindow(user);
+  await renderHandover({ user, exportFile: jest.fn().mockRejectedValue(new Error('status 403')) });
+
+  await press('Signer list');
+  await identify(user);
+
+  expect(await screen.findByText('Signer list')).toBeOnTheScreen();
+  expect(screen.queryByText(/An export needs an identification/)).not.toBeOnTheScreen();
+});
+
+test('a threshold typed with a space is saved and shown', async () => {
+  await renderModeration();
+  await press('Thresholds');
+  await press('Cēsu novads');
+
+  await typeText('Signatures needed', '1 250');
+  await press('Save');
+
+  expect(await screen.findByText('1,250 signatures')).toBeOnTheScreen();
+});
+
+test('a threshold of zero is not sent', async () => {
+  await renderModeration();
+  await press('Thresholds');
+  await press('Cēsu novads');
+
+  await typeText('Signatures needed', '0');
+  await press('Save');
+
+  expect(await screen.findByText('Enter a whole number from 1 to 100,000')).toBeOnTheScreen();
+  expect(listBodies('updateMunicipality')).toEqual([]);
+});
+
+test('the audit log shows who changed what', async () => {
+  api.moderation.createAuditLogEntry({
+    action: 'threshold_changed',
+    actor_name: 'Ilze Kalniņa',
+    previous_value: '2000',
+    new_value: '2500',
+  });
+  await renderModeration();
+
+  await press('Audit log');
+
+  expect(await screen.findByText('2,000 → 2,500')).toBeOnTheScreen();
+  expect(screen.getByText(/^Ilze Kalniņa · /)).toBeOnTheScreen();
+});
