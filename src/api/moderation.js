@@ -85,7 +85,13 @@ export function useModerationAction(initiativeId, action) {
     // After a conflict or a timeout the initiative may have changed too.
     onSettled() {
       const { all, signed, followed, signingStatus } = initiativeKeys;
-      for (const queryKey of [moderationKeys.all, all, signed, followed, signingStatus(initiativeId)]) {
+      for (const queryKey of [
+        moderationKeys.all,
+        all,
+        signed,
+        followed,
+        signingStatus(initiativeId),
+      ]) {
         queryClient.invalidateQueries({ queryKey });
       }
     },

@@ -90,7 +90,11 @@ test('a moderator takes an initiative from its threshold to the outcome', async 
   expect(await server.call('GET', `/initiatives/${id}`)).toMatchObject({ status: 'accepted' });
 });
 
-test('a deadline picked in the calendar is the last signable day', async ({ app, page, server }) => {
+test('a deadline picked in the calendar is the last signable day', async ({
+  app,
+  page,
+  server,
+}) => {
   const year = new Date().getFullYear() + 1;
   const { id } = await server.createInitiative({ deadline: `${year}-06-10T21:00:00Z` });
   await app.signIn(MODERATOR);

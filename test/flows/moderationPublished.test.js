@@ -56,7 +56,10 @@ test('a citizen has no Moderate button', async () => {
 });
 
 test('the search finds an expired initiative', async () => {
-  const initiative = api.moderation.createPublished({ status: 'expired', title: 'Finanšu pratība' });
+  const initiative = api.moderation.createPublished({
+    status: 'expired',
+    title: 'Finanšu pratība',
+  });
   await renderModeration();
   await press('Find an initiative');
 
@@ -79,7 +82,11 @@ test('recording the submission from its queue offers the hand-over documents', a
 
   expect(await screen.findByText('Signer list')).toBeOnTheScreen();
   expect(listBodies('recordInitiativeStatus')).toEqual([
-    { status: 'submitted', effective_date: toRigaDate(Date.now()), public_note: 'Nodota kancelejā' },
+    {
+      status: 'submitted',
+      effective_date: toRigaDate(Date.now()),
+      public_note: 'Nodota kancelejā',
+    },
   ]);
 });
 
@@ -133,7 +140,9 @@ test('an extension counts from the current last day', async () => {
   await press('Confirm');
 
   await screen.findByText(`Until 30 Apr ${year}`);
-  expect(listBodies('extendDeadline')).toEqual([{ deadline_date: `${year}-04-30`, public_note: '' }]);
+  expect(listBodies('extendDeadline')).toEqual([
+    { deadline_date: `${year}-04-30`, public_note: '' },
+  ]);
 });
 
 test('a removal needs a reason', async () => {

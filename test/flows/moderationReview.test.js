@@ -110,7 +110,9 @@ test('the review shows earlier remarks', async () => {
 test('the review shows similar initiatives', async () => {
   const similar = api.initiatives.toSummary(api.initiatives.create());
 
-  await renderModeratedInitiative(api.moderation.createInReview({ similar_initiatives: [similar] }));
+  await renderModeratedInitiative(
+    api.moderation.createInReview({ similar_initiatives: [similar] }),
+  );
 
   expect(screen.getByText(similar.title)).toBeOnTheScreen();
 });

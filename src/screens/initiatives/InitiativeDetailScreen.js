@@ -19,6 +19,7 @@ import {
 import { AuthorMomentumCard } from '../campaign/AuthorMomentumCard';
 import { LiveProgress } from '../campaign/LiveProgress';
 import { ShareButton } from '../campaign/ShareButton';
+import { ModerateButton } from '../moderation/ModerateButton';
 import { SignatureChart } from '../campaign/SignatureChart';
 import { VerificationSection } from '../campaign/VerificationSection';
 import { InitiativeNewsSection } from '../news/InitiativeNewsSection';
@@ -95,6 +96,7 @@ export function InitiativeDetailScreen({ route }) {
     <Screen
       actions={
         <>
+          <ModerateButton initiativeId={initiativeId} />
           <FollowButton initiativeId={initiativeId} />
           <ShareButton initiative={detail} />
         </>

@@ -22,7 +22,12 @@ const ACTIONS = {
   signatures_exported: { icon: 'table-account', tone: 'accent' },
   cover_sheet_exported: { icon: 'file-document-outline', tone: 'accent' },
   ledger_exported: { icon: 'cash-multiple', tone: 'accent' },
-  count_repaired: { icon: 'wrench-outline', tone: 'error', actor: 'system', formatValue: formatCount },
+  count_repaired: {
+    icon: 'wrench-outline',
+    tone: 'error',
+    actor: 'system',
+    formatValue: formatCount,
+  },
   threshold_changed: { icon: 'bullseye-arrow', tone: 'info', formatValue: formatCount },
   role_granted: { icon: 'shield-plus-outline', tone: 'success', actor: 'operator' },
   role_revoked: { icon: 'shield-remove-outline', tone: 'warning', actor: 'operator' },

@@ -83,7 +83,8 @@ function DecisionFooter({ initiative, topic, deadlineDate }) {
         confirmLabel={t('moderation.review.publish')}
         loading={approval.isPending}
         error={
-          approval.error && (approval.error.fields?.deadline_date ?? getErrorMessage(approval.error))
+          approval.error &&
+          (approval.error.fields?.deadline_date ?? getErrorMessage(approval.error))
         }
         onConfirm={handleApproveConfirm}
         onDismiss={closeDialog}
@@ -119,7 +120,9 @@ export function InitiativeReview({ initiative, onRefresh }) {
       <Card>
         <InitiativeText initiative={initiative} />
       </Card>
-      {initiative.review_history.some((event) => event.note) && <ReviewHistory events={initiative.review_history} />}
+      {initiative.review_history.some((event) => event.note) && (
+        <ReviewHistory events={initiative.review_history} />
+      )}
       <SimilarInitiatives initiatives={initiative.similar_initiatives} />
       {canDecide && <PublicationTerms terms={terms} today={today} onChange={setTerms} />}
     </Screen>

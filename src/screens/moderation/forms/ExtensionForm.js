@@ -41,7 +41,9 @@ export function ExtensionForm({ initiative }) {
         maxDate={addToDate(today, MAX_COLLECTION_MONTHS, 'month')}
         presets={presets}
       />
-      <Footnote>{t('moderation.extension.currentDate', { date: formatDate(currentDate) })}</Footnote>
+      <Footnote>
+        {t('moderation.extension.currentDate', { date: formatDate(currentDate) })}
+      </Footnote>
       <PublicNoteField control={form.control} />
     </ActionForm>
   );

@@ -7,7 +7,14 @@ import { SPACING } from '../../../constants/theme';
 import { createTextRules, MAX_REMARK_LENGTH } from '../moderationRules';
 import { ActionForm } from './ActionForm';
 
-const REASON_NAMES = ['unclear', 'competence', 'duplicate', 'personalData', 'offensive', 'language'];
+const REASON_NAMES = [
+  'unclear',
+  'competence',
+  'duplicate',
+  'personalData',
+  'offensive',
+  'language',
+];
 
 export function RejectionForm({ initiative }) {
   const { t } = useTranslation();
