@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { toRigaDate } from '../../src/utils/dates';
-import { createRefusal } from '../fakeApi/responses';
 import { identify, press, renderInitiative } from '../jest/actions';
 import {
   createModerator,
@@ -113,11 +112,11 @@ test('the chosen outcome is recorded', async () => {
 
 test("a refused date shows the server's reason and keeps the note", async () => {
   await renderModeratedInitiative(api.moderation.createPublished({ status: 'threshold_reached' }));
-  api.handle('recordInitiativeStatus', () =>
-    createRefusal(422, 'validation_failed', 'Check the marked fields.', {
-      fields: { effective_date: 'The date cannot be in the future' },
-    }),
-  );
+  api.refuse('recordInitiativeStatus', {
+    status: 422,
+    code: 'validation_failed',
+    fields: { effective_date: 'The date cannot be in the future' },
+  });
   await press('Record submission');
   await typeText('Public note (optional)', 'Nodota kancelejā');
 

@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/pagination"
 )
@@ -20,6 +22,13 @@ func RecordAuditEntry(ctx context.Context, tx database.Tx, entry AuditEntry) err
 		return fmt.Errorf("record audit entry %s: %w", entry.Action, err)
 	}
 	return nil
+}
+
+// RecordLedgerExport audits an export of the payment ledger.
+func (s *Service) RecordLedgerExport(ctx context.Context, moderatorID uuid.UUID) error {
+	return s.DB.RunTransaction(ctx, func(tx database.Tx) error {
+		return RecordAuditEntry(ctx, tx, AuditEntry{Action: database.AuditActionLedgerExported, ActorID: &moderatorID, Now: s.Clock.Now()})
+	})
 }
 
 // ListAuditLog returns a page of the audit log, newest first.
