@@ -1863,6 +1863,7 @@ components:
             - removed
             - signatures_exported
             - cover_sheet_exported
+            - ledger_exported
             - count_repaired
             - threshold_changed
             - role_granted
@@ -1873,7 +1874,7 @@ components:
           description: Null for a job, for a command of the operator, and after the moderator's data is deleted.
         subject:
           type: string
-          description: The initiative's title, or the name of the municipality or person. Empty for a deleted person.
+          description: The initiative's title, or the name of the municipality or person. Empty if there is none.
         initiative_id: { type: string, format: uuid, nullable: true }
         note: { type: string, description: The remark or public note. Empty if there is none. }
         previous_value:

@@ -18,6 +18,7 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { setLanguage } from '../../stores/settingsStore';
 import { getInitials } from '../../utils/text';
 import { DonationsSection } from '../donations/DonationsSection';
+import { ModerationEntry } from '../moderation/ModerationEntry';
 import { EmailRow } from '../notifications/EmailRow';
 import { NotificationSettingsSection } from '../notifications/NotificationSettingsSection';
 
@@ -42,6 +43,7 @@ export function ProfileScreen() {
           />
         </RowGroup>
       )}
+      <ModerationEntry />
       <RowGroup>
         {user && (sendsEmail || user.email !== null) && <EmailRow />}
         <KeyValueRow
