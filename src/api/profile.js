@@ -1,14 +1,55 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { useServices } from '../services/ServicesContext';
 import { updateSessionUser } from '../stores/sessionStore';
-import { apiClient } from './client';
+import { apiClient, getRequestHeaders } from './client';
+
+/** Changes run in order, so that the last response holds all of them. */
+const PROFILE_SCOPE = { id: 'profile' };
 
 /** Changes the profile with `mutate(changes)`, where `changes` is a `ProfileUpdate`. */
 export function useUpdateProfile() {
   return useMutation({
-    // Changes run in order, so that the last response holds all of them.
-    scope: { id: 'profile' },
+    scope: PROFILE_SCOPE,
     mutationFn: async (changes) => (await apiClient.patch('/me', changes)).data,
     onSuccess: updateSessionUser,
+  });
+}
+
+/** Requests the deletion of the user's data, which also cancels a monthly donation. */
+export function useRequestDeletion() {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    scope: PROFILE_SCOPE,
+    mutationFn: async () => (await apiClient.post('/me/deletion-request')).data,
+    onSuccess(user) {
+      updateSessionUser(user);
+      queryClient.invalidateQueries({ queryKey: ['me', 'donations'] });
+    },
+  });
+}
+
+/** Undoes the deletion request. */
+export function useCancelDeletion() {
+  return useMutation({
+    scope: PROFILE_SCOPE,
+    mutationFn: async () => (await apiClient.delete('/me/deletion-request')).data,
+    onSuccess: updateSessionUser,
+  });
+}
+
+/** Downloads the user's data and opens the share sheet for the file. */
+export function useExportData() {
+  const { apiUrl, fileExport } = useServices();
+
+  return useMutation({
+    mutationFn: () =>
+      fileExport.exportFile({
+        fileName: 'rosini-data.json',
+        mimeType: 'application/json',
+        url: `${apiUrl}/me/export`,
+        headers: getRequestHeaders(),
+      }),
   });
 }

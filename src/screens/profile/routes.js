@@ -1,3 +1,12 @@
-export const screens = [];
+import { DataDeletionScreen } from './DataDeletionScreen';
+import { HowItWorksScreen } from './HowItWorksScreen';
+import { LanguageSyncListener } from './LanguageSyncListener';
+import { PrivacyNoticeScreen } from './PrivacyNoticeScreen';
 
-export const listeners = [];
+export const screens = [
+  { name: 'HowItWorks', component: HowItWorksScreen, path: 'how-it-works' },
+  { name: 'PrivacyNotice', component: PrivacyNoticeScreen, path: 'privacy' },
+  { name: 'DataDeletion', component: DataDeletionScreen },
+];
+
+export const listeners = [LanguageSyncListener];
