@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { updateSessionUser } from '../stores/sessionStore';
 import { apiClient, getRequestHeaders } from './client';
+import { DONATIONS_QUERY_KEY } from './donations';
 
 /** Changes run in order, so that the last response holds all of them. */
 const PROFILE_SCOPE = { id: 'profile' };
@@ -25,7 +26,7 @@ export function useRequestDeletion() {
     mutationFn: async () => (await apiClient.post('/me/deletion-request')).data,
     onSuccess(user) {
       updateSessionUser(user);
-      queryClient.invalidateQueries({ queryKey: ['me', 'donations'] });
+      queryClient.invalidateQueries({ queryKey: DONATIONS_QUERY_KEY });
     },
   });
 }
