@@ -26,5 +26,7 @@ test('"Download my data" saves a JSON file with the signatures', async ({ app, p
   await app.press(/Download my data/);
 
   const exportedData = JSON.parse(await readFile(await (await download).path(), 'utf8'));
-  expect(exportedData.signatures).toMatchObject([{ initiative_title: 'Evening buses to Madliena' }]);
+  expect(exportedData.signatures).toMatchObject([
+    { initiative_title: 'Evening buses to Madliena' },
+  ]);
 });

@@ -94,10 +94,13 @@ test('a deletion request can be undone from Profile', async () => {
 test.each([
   [false, /The code itself is not stored/],
   [true, /an encrypted copy that our server cannot open/],
-])('the privacy notice follows stores_sealed_personal_codes = %s', async (isSealed, expectedText) => {
-  api.platform.config.stores_sealed_personal_codes = isSealed;
+])(
+  'the privacy notice follows stores_sealed_personal_codes = %s',
+  async (isSealed, expectedText) => {
+    api.platform.config.stores_sealed_personal_codes = isSealed;
 
-  await renderApp({ url: 'rosini://privacy' });
+    await renderApp({ url: 'rosini://privacy' });
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
