@@ -114,6 +114,14 @@ func TestLedger_ListsEveryPaymentAcrossQueryPages(t *testing.T) {
 	assert.Len(t, readLedger(t, f, ""), 1+1+2500)
 }
 
+func TestLedger_ExportIsAudited(t *testing.T) {
+	f := newFixture(t)
+
+	readLedger(t, f, "")
+
+	assert.Equal(t, 1, apitest.QueryValue[int](f.Server, "SELECT count(*) FROM audit_entries WHERE action = 'ledger_exported'"))
+}
+
 func TestLedger_RefusesInvalidMonth(t *testing.T) {
 	newFixture(t).SignInModerator().Get("/moderation/payments.csv?month=2027-13").RequireRefusal(http.StatusBadRequest, "invalid_request")
 }

@@ -35,6 +35,9 @@ func (h *Handlers) ExportPaymentLedger(ctx context.Context, request ExportPaymen
 		}
 		monthStart = &parsed
 	}
+	if err := h.Moderation.RecordLedgerExport(ctx, getSession(ctx).UserID); err != nil {
+		return nil, err
+	}
 	return paymentLedgerResponse(func(w io.Writer) {
 		if err := h.Donations.WriteLedger(ctx, w, monthStart, getLanguage(ctx)); err != nil {
 			h.abortDownload(ctx, err)
