@@ -101,7 +101,8 @@ test('an address is confirmed through the link in its e-mail', async ({
   server,
 }) => {
   const listEmails = async () => (await server.call('GET', '/dev/emails')).items;
-  await app.signIn(ADULT);
+  const { token } = await app.signIn(ADULT);
+  await server.call('PATCH', '/me', { token, body: { language: 'en' } });
   await app.open('/profile');
   await app.press(/^E-mail/);
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(' Anna@Example.lv ');

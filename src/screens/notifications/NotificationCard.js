@@ -20,9 +20,12 @@ export function NotificationCard({ notification, now, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
-        <AppText variant="label" color={tone}>
-          {t([`inbox.kind.${kind}`, 'inbox.kind.unknown'])}
-        </AppText>
+        <View style={styles.header}>
+          <AppText variant="label" color={tone} style={styles.kind}>
+            {t([`inbox.kind.${kind}`, 'inbox.kind.unknown'])}
+          </AppText>
+          {isUnread && <Badge tone="accent" label={t('inbox.unread')} />}
+        </View>
         <AppText variant="bodyStrong" numberOfLines={3}>
           {title || t('inbox.untitled')}
         </AppText>
@@ -33,12 +36,10 @@ export function NotificationCard({ notification, now, onPress }) {
             </AppText>
           </View>
         ) : null}
-        <View style={styles.footer}>
-          <AppText variant="caption" color="textSecondary">
-            {notification.is_author ? `${age} · ${t('inbox.ownInitiative')}` : age}
-          </AppText>
-          {isUnread && <Badge tone="accent" label={t('inbox.unread')} />}
-        </View>
+
+        <AppText variant="caption" color="textSecondary">
+          {notification.is_author ? `${age} · ${t('inbox.ownInitiative')}` : age}
+        </AppText>
       </View>
     </Card>
   );
@@ -47,12 +48,7 @@ export function NotificationCard({ notification, now, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
   content: { flex: 1, gap: SPACING.XS },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.SM },
+  kind: { flex: 1 },
   note: { paddingLeft: SPACING.SM, borderLeftWidth: 3 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.XS,
-  },
 });

@@ -28,6 +28,7 @@ export function PushPermissionHint() {
       <View style={styles.action}>
         <Button
           compact
+          variant="outline"
           label={t(`pushPermission.${permission}.action`)}
           loading={requestPermission.isPending}
           onPress={() => (isDenied ? push.openSettings() : requestPermission.mutate())}
@@ -38,5 +39,5 @@ export function PushPermissionHint() {
 }
 
 const styles = StyleSheet.create({
-  action: { alignItems: 'flex-start', marginTop: SPACING.XS },
+  action: { marginTop: SPACING.XS },
 });
