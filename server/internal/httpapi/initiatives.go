@@ -6,6 +6,7 @@ import (
 	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/initiative"
 	"rosini.lv/server/internal/pagination"
+	"rosini.lv/server/internal/sharepage"
 )
 
 // InitiativeDetailBody is the schema InitiativeDetail.
@@ -60,7 +61,7 @@ func (h *Handlers) GetInitiative(ctx context.Context, request GetInitiativeReque
 			ThresholdReachedAt: detail.ThresholdReachedAt,
 			OutcomeAt:          detail.OutcomeAt,
 			Timeline:           mapSlice(detail.Timeline, convertTimelineEvent),
-			ShareURL:           getPublicURL(ctx) + "/i/" + detail.ID.String(),
+			ShareURL:           sharepage.BuildURL(getPublicURL(ctx), detail.ID),
 		},
 	}, nil
 }

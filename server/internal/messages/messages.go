@@ -2,6 +2,7 @@
 package messages
 
 import (
+	"cmp"
 	"embed"
 	"io/fs"
 	"log/slog"
@@ -17,6 +18,9 @@ var localeFiles embed.FS
 var (
 	bundle          = mustLoadBundle()
 	languageMatcher = language.NewMatcher([]language.Tag{language.Latvian, language.English})
+	// Building a localizer or a printer parses the language tag, which costs more than using it.
+	localizers = map[string]*i18n.Localizer{"lv": i18n.NewLocalizer(bundle, "lv"), "en": i18n.NewLocalizer(bundle, "en")}
+	printers   = map[string]*message.Printer{"lv": message.NewPrinter(language.Latvian), "en": message.NewPrinter(language.English)}
 )
 
 func mustLoadBundle() *i18n.Bundle {
@@ -43,7 +47,7 @@ func MatchLanguage(acceptLanguage string) string {
 
 // Translate returns the message with messageID, filled from data. data["Count"], if set, selects the plural form.
 func Translate(languageCode, messageID string, data map[string]any) string {
-	translated, err := i18n.NewLocalizer(bundle, languageCode).Localize(&i18n.LocalizeConfig{
+	translated, err := cmp.Or(localizers[languageCode], localizers["lv"]).Localize(&i18n.LocalizeConfig{
 		MessageID:    messageID,
 		TemplateData: data,
 		PluralCount:  data["Count"],
@@ -56,5 +60,5 @@ func Translate(languageCode, messageID string, data map[string]any) string {
 
 // FormatNumber writes number with the digit grouping of languageCode.
 func FormatNumber(languageCode string, number int) string {
-	return message.NewPrinter(language.Make(languageCode)).Sprintf("%d", number)
+	return cmp.Or(printers[languageCode], printers["lv"]).Sprintf("%d", number)
 }

@@ -5,8 +5,11 @@ import (
 	_ "embed" // For page.html.
 	"errors"
 	"fmt"
+	"html"
 	"net/http"
+	"regexp"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -20,9 +23,17 @@ const maxDescriptionLength = 200
 
 var (
 	//go:embed page.html
-	pageSource   string
-	pageTemplate = webpage.MustParse(pageSource)
+	pageSource    string
+	labelPattern  = regexp.MustCompile(`\[\[[\w.]+]]`)
+	pageTemplates = map[string]webpage.Template{"lv": mustParsePage("lv"), "en": mustParsePage("en")}
 )
+
+// mustParsePage replaces each [[name]] in page.html with the message "share.<name>", once instead of on each request.
+func mustParsePage(language string) webpage.Template {
+	return webpage.MustParse(labelPattern.ReplaceAllStringFunc(pageSource, func(label string) string {
+		return html.EscapeString(translator{language}.translate(strings.Trim(label, "[]")))
+	}))
+}
 
 // PageRequest selects a share page.
 type PageRequest struct {
@@ -32,7 +43,6 @@ type PageRequest struct {
 }
 
 type pageContent struct {
-	translator
 	Text         summaryText
 	Detail       initiative.Detail
 	AppLinks     AppLinks
@@ -65,7 +75,7 @@ func (s *Service) WritePage(ctx context.Context, w http.ResponseWriter, request 
 		return webpage.WriteNotice(w, http.StatusGone, notice)
 	}
 	content := s.buildContent(t, detail, BuildURL(request.PublicURL, detail.ID))
-	return pageTemplate.Write(w, http.StatusOK, webpage.Page{Language: t.Language, Title: detail.Title, Content: content})
+	return pageTemplates[t.language].Write(w, http.StatusOK, webpage.Page{Language: t.language, Title: detail.Title, Content: content})
 }
 
 // WriteErrorPage responds with a page that asks the reader to try again.
@@ -75,28 +85,27 @@ func WriteErrorPage(w http.ResponseWriter, language string) error {
 
 func (t translator) buildNotice(name string) webpage.Notice {
 	return webpage.Notice{
-		Language:     t.Language,
-		Title:        t.Translate(name + ".title"),
-		Message:      t.Translate(name + ".message"),
-		AppLinkLabel: t.Translate("open_rosini"),
+		Language:     t.language,
+		Title:        t.translate(name + ".title"),
+		Message:      t.translate(name + ".message"),
+		AppLinkLabel: t.translate("open_rosini"),
 	}
 }
 
 func (s *Service) buildContent(t translator, detail initiative.Detail, pageURL string) *pageContent {
 	now := s.clock.Now()
 	content := &pageContent{
-		translator: t,
-		Text:       t.describeSummary(detail.Summary, now),
-		Detail:     detail,
-		AppLinks:   s.AppLinks,
-		ID:         detail.ID.String(),
-		URL:        pageURL,
+		Text:     t.describeSummary(detail.Summary, now),
+		Detail:   detail,
+		AppLinks: s.AppLinks,
+		ID:       detail.ID.String(),
+		URL:      pageURL,
 		// The server ignores the count parameter. Social networks cache an image by its URL.
-		ImageURL:     fmt.Sprintf("%s/image.png?lang=%s&count=%d", pageURL, t.Language, detail.SignatureCount),
+		ImageURL:     fmt.Sprintf("%s/image.png?lang=%s&count=%d", pageURL, t.language, detail.SignatureCount),
 		Description:  truncateText(detail.Problem, maxDescriptionLength),
 		Count:        t.formatNumber(detail.SignatureCount),
-		MissingCount: t.Translate("enough_signatures"),
-		PublishedOn:  calendar.FormatDate(calendar.GetDate(detail.PublishedAt), t.Language),
+		MissingCount: t.translate("enough_signatures"),
+		PublishedOn:  calendar.FormatDate(calendar.GetDate(detail.PublishedAt), t.language),
 		IsOpen:       initiative.IsOpen(detail.Status, detail.Deadline, now),
 		Timeline:     t.buildTimeline(detail),
 	}
@@ -106,15 +115,15 @@ func (s *Service) buildContent(t translator, detail initiative.Detail, pageURL s
 	return content
 }
 
-// truncateText returns text on one line, cut at a word boundary to at most maxLength characters and an ellipsis.
+// truncateText returns the first words of text on one line: at most maxLength characters, and an ellipsis if any are left out.
 func truncateText(text string, maxLength int) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	if len(characters) <= maxLength {
-		return string(characters)
+	var words []string
+	length := -1
+	for word := range strings.FieldsSeq(text) {
+		if length += 1 + utf8.RuneCountInString(word); length > maxLength {
+			return strings.Join(words, " ") + "…"
+		}
+		words = append(words, word)
 	}
-	truncated := string(characters[:maxLength])
-	if spaceIndex := strings.LastIndexByte(truncated, ' '); spaceIndex > 0 {
-		truncated = truncated[:spaceIndex]
-	}
-	return truncated + "…"
+	return strings.Join(words, " ")
 }

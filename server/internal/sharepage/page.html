@@ -4,7 +4,7 @@
 <meta name="description" content="{{.Description}}">
 <meta property="og:type" content="article">
 <meta property="og:site_name" content="Rosini">
-<meta property="og:locale" content="{{.Translate "locale"}}">
+<meta property="og:locale" content="[[locale]]">
 <meta property="og:url" content="{{.URL}}">
 <meta property="og:title" content="{{.Text.Title}}">
 <meta property="og:description" content="{{.Description}}">
@@ -26,52 +26,52 @@
   <header class="hero">
     <p class="meta"><span>{{.Text.Addressee}} · {{.Text.Topic}}</span><span class="badge">{{.Text.Status}}</span></p>
     <h1>{{.Text.Title}}</h1>
-    <p>{{if .Detail.AuthorDisplayName}}{{.Translate "author_prefix"}} <strong>{{.Detail.AuthorDisplayName}}</strong> · {{end}}{{.PublishedOn}}</p>
+    <p>{{if .Detail.AuthorDisplayName}}[[author_prefix]] <strong>{{.Detail.AuthorDisplayName}}</strong> · {{end}}{{.PublishedOn}}</p>
   </header>
 
   <div class="campaign">
     <section class="card">
       <p class="count"><strong>{{.Count}}</strong> {{.Text.OfThreshold}}</p>
-      <progress value="{{.Detail.SignatureCount}}" max="{{.Detail.Threshold}}" aria-label="{{.Translate "progress"}}"></progress>
+      <progress value="{{.Detail.SignatureCount}}" max="{{.Detail.Threshold}}" aria-label="[[progress]]"></progress>
       <p class="split"><strong>{{.MissingCount}}</strong><span>{{.Text.CollectionDate}}</span></p>
-      <a class="button" href="rosini://i/{{.ID}}">{{.Translate "open_in_app"}}</a>
-      <p class="hint">{{if .IsOpen}}{{.Translate "sign_hint"}}{{else}}{{.Translate "closed_hint"}}{{end}}</p>
+      <a class="button" href="rosini://i/{{.ID}}">[[open_in_app]]</a>
+      <p class="hint">{{if .IsOpen}}[[sign_hint]]{{else}}[[closed_hint]]{{end}}</p>
       {{if or .AppLinks.AppStoreURL .AppLinks.PlayStoreURL}}
-      <p class="hint stores">{{.Translate "get_app"}}
+      <p class="hint stores">[[get_app]]
         {{with .AppLinks.AppStoreURL}}<a href="{{.}}">App Store</a>{{end}}
         {{with .AppLinks.PlayStoreURL}}<a href="{{.}}">Google Play</a>{{end}}
       </p>
       {{end}}
     </section>
     <section class="card qr-code">
-      <img src="/i/{{.ID}}/qr.svg" width="144" height="144" loading="lazy" alt="{{.Translate "qr_code.label"}}">
-      <p><strong>{{.Translate "qr_code.title"}}</strong><span>{{.Translate "qr_code.hint"}}</span></p>
+      <img src="/i/{{.ID}}/qr.svg" width="144" height="144" loading="lazy" alt="[[qr_code.label]]">
+      <p><strong>[[qr_code.title]]</strong><span>[[qr_code.hint]]</span></p>
     </section>
   </div>
 
   <div class="body">
     <section class="card">
-      <h2>{{.Translate "problem"}}</h2>
+      <h2>[[problem]]</h2>
       <p class="prose">{{.Detail.Problem}}</p>
-      <h2>{{.Translate "solution"}}</h2>
+      <h2>[[solution]]</h2>
       <p class="prose">{{.Detail.Solution}}</p>
     </section>
     <section class="card">
-      <h2>{{.Translate "timeline.title"}}</h2>
+      <h2>[[timeline.title]]</h2>
       <ol class="timeline">
         {{range .Timeline}}
         <li class="{{.State}}">
           <p class="split"><strong>{{.Label}}</strong><span>{{.Date}}</span></p>
           {{with .Note}}<p class="prose secondary">{{.}}</p>{{end}}
-          {{with .ReceiptListSHA256}}<p class="digest">{{$.Content.Translate "list_digest"}} <code>{{.}}</code></p>{{end}}
+          {{with .ReceiptListSHA256}}<p class="digest">[[list_digest]] <code>{{.}}</code></p>{{end}}
         </li>
         {{end}}
       </ol>
     </section>
     <section class="card">
-      <h2>{{.Translate "verification.title"}}</h2>
-      <p class="secondary">{{.Translate "verification.text"}}</p>
-      <a class="text-link" href="/initiatives/{{.ID}}/receipts.txt" rel="nofollow">{{.Translate "verification.link"}}</a>
+      <h2>[[verification.title]]</h2>
+      <p class="secondary">[[verification.text]]</p>
+      <a class="text-link" href="/initiatives/{{.ID}}/receipts.txt" rel="nofollow">[[verification.link]]</a>
     </section>
   </div>
 </article>

@@ -10,24 +10,24 @@ import (
 
 // translator writes the text of the page and the image in one language.
 type translator struct {
-	Language string
+	language string
 }
 
-// Translate returns the message "share.<name>".
-func (t translator) Translate(name string) string {
-	return messages.Translate(t.Language, "share."+name, nil)
+// translate returns the message "share.<name>".
+func (t translator) translate(name string) string {
+	return messages.Translate(t.language, "share."+name, nil)
 }
 
 func (t translator) translateWithCount(name string, count int32) string {
-	return messages.Translate(t.Language, "share."+name, map[string]any{"Count": int(count), "Number": t.formatNumber(count)})
+	return messages.Translate(t.language, "share."+name, map[string]any{"Count": int(count), "Number": t.formatNumber(count)})
 }
 
 func (t translator) translateWithDate(name string, date time.Time) string {
-	return messages.Translate(t.Language, "share."+name, map[string]any{"Date": calendar.FormatDate(date, t.Language)})
+	return messages.Translate(t.language, "share."+name, map[string]any{"Date": calendar.FormatDate(date, t.language)})
 }
 
 func (t translator) formatNumber(number int32) string {
-	return messages.FormatNumber(t.Language, int(number))
+	return messages.FormatNumber(t.language, int(number))
 }
 
 // summaryText is the text that the page and the image share, apart from the count.
@@ -43,9 +43,9 @@ type summaryText struct {
 func (t translator) describeSummary(summary initiative.Summary, now time.Time) summaryText {
 	text := summaryText{
 		Title:       summary.Title,
-		Addressee:   t.Translate("parliament"),
-		Topic:       t.Translate("topic." + string(summary.Topic)),
-		Status:      t.Translate("status." + string(summary.Status)),
+		Addressee:   t.translate("parliament"),
+		Topic:       t.translate("topic." + string(summary.Topic)),
+		Status:      t.translate("status." + string(summary.Status)),
 		OfThreshold: t.translateWithCount("of_threshold", summary.Threshold),
 	}
 	if summary.MunicipalityName != nil {

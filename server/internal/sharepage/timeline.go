@@ -27,7 +27,7 @@ func (t translator) buildTimeline(detail initiative.Detail) []timelineStep {
 		if name == "submitted" {
 			name += "_" + string(detail.TargetType)
 		}
-		return t.Translate("timeline." + name)
+		return t.translate("timeline." + name)
 	}
 
 	var steps []timelineStep
@@ -43,13 +43,13 @@ func (t translator) buildTimeline(detail initiative.Detail) []timelineStep {
 		steps = append(steps, timelineStep{
 			State:             state,
 			Label:             getLabel(string(event.Kind)),
-			Date:              calendar.FormatDate(date, t.Language),
+			Date:              calendar.FormatDate(date, t.language),
 			Note:              event.Note,
 			ReceiptListSHA256: event.ReceiptListSHA256,
 		})
 	}
 	for _, name := range pendingSteps[detail.Status] {
-		steps = append(steps, timelineStep{State: "pending", Label: getLabel(name), Date: t.Translate("timeline.awaited")})
+		steps = append(steps, timelineStep{State: "pending", Label: getLabel(name), Date: t.translate("timeline.awaited")})
 	}
 	return steps
 }

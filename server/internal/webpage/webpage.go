@@ -12,6 +12,8 @@ import (
 // contentSecurityPolicy allows no script. A page that needs one sets its own policy before Write.
 const contentSecurityPolicy = "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self' data:; base-uri 'none'; frame-ancestors 'none'"
 
+const typicalPageBytes = 8 << 10
+
 var (
 	//go:embed layout.html
 	layoutSource string
@@ -43,6 +45,7 @@ func MustParse(source string) Template {
 // Write responds with the page. If it returns an error, it has written nothing.
 func (t Template) Write(w http.ResponseWriter, statusCode int, page Page) error {
 	var body bytes.Buffer
+	body.Grow(typicalPageBytes)
 	if err := t.parsed.Execute(&body, page); err != nil {
 		return fmt.Errorf("render page: %w", err)
 	}
