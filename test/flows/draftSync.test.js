@@ -105,6 +105,18 @@ describe('typed text', () => {
     await waitFor(() => expect(api.drafts.all).toMatchObject([{ problem: PARTIAL_PROBLEM }]));
   });
 
+  test('after a save that a restart interrupted updates the same initiative', async () => {
+    const releaseResponse = api.holdResponses('createInitiative');
+    await waitFor(() => expect(api.drafts.all).toHaveLength(1));
+    await fillField('Problem', PARTIAL_PROBLEM);
+    await waitUntilStored(PARTIAL_PROBLEM);
+
+    await renderMyInitiatives();
+    releaseResponse();
+
+    await waitFor(() => expect(api.drafts.all).toMatchObject([{ problem: PARTIAL_PROBLEM }]));
+  });
+
   test('that the phone cannot store is reported', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     await setOffline(true);

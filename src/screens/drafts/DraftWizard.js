@@ -129,11 +129,6 @@ export function DraftWizard({ title, editor, isNew }) {
     }
   }
 
-  function handleSavePress() {
-    showMyInitiatives(navigation);
-    showSnackbar(t('drafts.saved'));
-  }
-
   function renderStep() {
     if (step === 'preview') {
       return <PreviewStep editor={editor} onEditStep={steps.editStep} />;
@@ -157,7 +152,7 @@ export function DraftWizard({ title, editor, isNew }) {
           compact
           label={t('common.save')}
           disabled={!isSaved}
-          onPress={handleSavePress}
+          onPress={() => showMyInitiatives(navigation)}
         />
       }
       footer={

@@ -6,8 +6,8 @@ import { useTheme } from 'react-native-paper';
 import {
   AppText,
   Badge,
-  Chip,
-  ChipRow,
+  Button,
+  ButtonRow,
   Footnote,
   InitiativeHeading,
   InitiativeProgress,
@@ -58,9 +58,11 @@ export function PreviewStep({ editor, onEditStep }) {
 
   return (
     <>
-      <ChipRow>
+      <ButtonRow>
         {EDITABLE_STEPS.map((step) => (
-          <Chip
+          <Button
+            variant="outline"
+            compact
             key={step}
             icon="pencil-outline"
             label={t(`drafts.steps.${step}.name`)}
@@ -68,7 +70,7 @@ export function PreviewStep({ editor, onEditStep }) {
             onPress={() => onEditStep(step)}
           />
         ))}
-      </ChipRow>
+      </ButtonRow>
       <RowGroup>
         <ListRow
           icon="account-eye-outline"
