@@ -9,10 +9,19 @@ import { Row } from './ListRow';
  * A label and its value, for a `RowGroup`.
  *
  * @param {object} props
+ * @param {number} [props.numberOfLines] Truncates a value that has no spaces to wrap at.
  * @param {string} [props.icon] Shown before the value, in the theme colour `iconColor`.
  * @param {import('react').ReactNode} [props.trailing] Shown after the value, such as a copy button.
  */
-export function KeyValueRow({ label, value, icon, iconColor = 'success', trailing, onPress }) {
+export function KeyValueRow({
+  label,
+  value,
+  icon,
+  iconColor = 'success',
+  trailing,
+  numberOfLines,
+  onPress,
+}) {
   return (
     <Row onPress={onPress}>
       <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
@@ -20,7 +29,7 @@ export function KeyValueRow({ label, value, icon, iconColor = 'success', trailin
       </AppText>
       <View style={styles.value}>
         {icon && <Icon name={icon} size={18} color={iconColor} />}
-        <AppText variant="bodyStrong" style={styles.valueText}>
+        <AppText variant="bodyStrong" numberOfLines={numberOfLines} style={styles.valueText}>
           {value}
         </AppText>
         {trailing ?? (onPress && <Icon name="chevron-right" size={22} color="textSecondary" />)}

@@ -22,6 +22,7 @@ export function EmailRow() {
         label={t('email.label')}
         value={isUnconfirmed ? t('email.unconfirmed') : (user.email ?? t('email.add'))}
         icon={isUnconfirmed ? 'clock-outline' : undefined}
+        numberOfLines={1}
         iconColor="warning"
         onPress={() => setIsSheetVisible(true)}
       />
