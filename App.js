@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -13,6 +14,13 @@ import { DARK_THEME, LIGHT_THEME } from './src/constants/theme';
 import { useAppStartup } from './src/hooks/useAppStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/ServicesContext';
+
+// Paper's default icon is an unlabelled image, although the control around it has the label.
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => (
+    <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />
+  ),
+};
 
 SplashScreen.preventAutoHideAsync();
 
@@ -34,7 +42,7 @@ export default function App({ services }) {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-            <PaperProvider theme={theme}>
+            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
               <StatusBar style="auto" />
               {/* Cached data may be what failed to render, so a restart discards it. */}
               <ErrorBoundary onReset={() => queryClient.clear()}>

@@ -20,6 +20,9 @@ func InsertIfEmpty(ctx context.Context, server *devserver.Server) error {
 	if err := insertInitiatives(ctx, server); err != nil {
 		return err
 	}
+	if err := completeAuditLog(ctx, server); err != nil {
+		return err
+	}
 	if err := insertNews(ctx, server); err != nil {
 		return err
 	}
