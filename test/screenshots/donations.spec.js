@@ -116,7 +116,8 @@ test("a monthly donor's profile and history", async ({ app, capture, server, t }
   await sendDonation(server, session, 'monthly', 500);
   await runJobsAfterDays(server, 31);
   await app.open('/profile');
-  await app.scrollToTop(app.getControl(t('donations.cancel.label')));
+  await expect(app.getControl(t('donations.cancel.label'))).toBeVisible();
+  await app.scrollToTop(app.getText(t('donations.sectionTitle')));
   await capture('donations-profile');
 
   await app.press(t('donations.cancel.label'));
@@ -132,7 +133,8 @@ test('a failing monthly donation', async ({ app, capture, server, t }) => {
   await sendDonation(server, await app.signIn(ADULT), 'monthly', 1250, 'expiring');
   await runJobsAfterDays(server, 31);
   await app.open('/profile');
-  await app.scrollToTop(app.getText(t('donations.renewalFailedTitle')));
+  await expect(app.getText(t('donations.renewalFailedTitle'))).toBeVisible();
+  await app.scrollToTop(app.getText(t('donations.sectionTitle')));
   await capture('donations-renewal-failed');
 
   for (const dayCount of [32, 34, 38]) {
