@@ -19,7 +19,7 @@ async function openReceipt({ app, server }) {
 test('live detail and share sheet', async ({ app, capture, server, t }) => {
   const { initiativeId } = await createSignedInitiative({ app, server });
   await app.open(`/i/${initiativeId}`);
-  await expect(app.getText(t('campaign.live'))).toBeVisible();
+  await expect(app.getControl(t('campaign.liveLabel'), 'img')).toBeVisible();
   await capture('campaign-live');
 
   await app.scrollToTop(app.getText(t('campaign.verificationTitle')));
@@ -33,7 +33,7 @@ test('chart while loading', async ({ app, capture, server, t }) => {
   const initiative = await server.createInitiative(INITIATIVE);
   await app.holdRequests(/daily-counts$/);
   await app.open(`/i/${initiative.id}`);
-  await expect(app.getText(t('campaign.live'))).toBeVisible();
+  await expect(app.getControl(t('campaign.liveLabel'), 'img')).toBeVisible();
   await capture('campaign-chart-loading');
 });
 
@@ -42,7 +42,7 @@ for (const [name, threshold] of Object.entries({ 'on-track': 10_000, behind: 100
     const { token } = await app.signIn(ADULT);
     const { id } = await server.createInitiative({ ...INITIATIVE, threshold, author_token: token });
     await app.open(`/i/${id}`);
-    await app.getText(t('momentum.requiredRate')).scrollIntoViewIfNeeded();
+    await app.scrollToTop(app.getText(t('momentum.title')));
     await capture(`campaign-author-${name}`);
   });
 }

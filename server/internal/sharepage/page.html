@@ -37,7 +37,7 @@
       <a class="button" href="rosini://i/{{.ID}}">[[open_in_app]]</a>
       <p class="hint">{{if .IsOpen}}[[sign_hint]]{{else}}[[closed_hint]]{{end}}</p>
       {{if or .AppLinks.AppStoreURL .AppLinks.PlayStoreURL}}
-      <p class="hint stores">[[get_app]]
+      <p class="hint stores">[[get_app]]<br>
         {{with .AppLinks.AppStoreURL}}<a href="{{.}}">App Store</a>{{end}}
         {{with .AppLinks.PlayStoreURL}}<a href="{{.}}">Google Play</a>{{end}}
       </p>

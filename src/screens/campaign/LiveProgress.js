@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useLiveCount } from '../../api/liveCount';
@@ -9,15 +9,21 @@ import { RADIUS } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { isOpenForSigning } from '../../utils/initiatives';
 
+/** Below this width the label would wrap, and move the screen each time that the socket connects. */
+const MIN_LABEL_WINDOW_WIDTH = 360;
+
 function LiveIndicator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
 
   return (
-    <View style={styles.indicator}>
-      <AppText variant="captionStrong" color="success">
-        {t('campaign.live')}
-      </AppText>
+    <View accessible role="img" aria-label={t('campaign.liveLabel')} style={styles.indicator}>
+      {width >= MIN_LABEL_WINDOW_WIDTH && (
+        <AppText variant="captionStrong" color="success">
+          {t('campaign.live')}
+        </AppText>
+      )}
       <View style={[styles.dot, { backgroundColor: colors.success }]} />
     </View>
   );

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  code: { fontSize: 20, letterSpacing: 0.2, fontVariant: ['tabular-nums'] },
+  code: { fontSize: 20, letterSpacing: 0 },
   body: { gap: SPACING.MD, padding: SPACING.LG, paddingBottom: 0 },
   footer: {
     flexDirection: 'row',
