@@ -78,7 +78,7 @@ test('a received push marks the bell until the inbox is read', async ({ app, pag
   await emitFirstPush({ page, server }, { isTapped: false });
 
   await app.press('Notifications, some unread');
-  await expect(app.getCard(TITLE)).toContainText('Goal reached');
+  await expect(app.getCard(TITLE)).toContainText('Threshold reached');
   await app.press('Back');
   await expect(app.getControl('Notifications')).toBeVisible();
 });

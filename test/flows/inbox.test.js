@@ -51,7 +51,7 @@ test('an item opens its initiative', async () => {
   const initiative = api.initiatives.create();
   await openInboxWith({ subject_id: initiative.id });
 
-  await press(/Goal reached/);
+  await press(/Threshold reached/);
 
   expect(await screen.findByText(initiative.problem)).toBeOnTheScreen();
 });

@@ -152,7 +152,7 @@ func TestPush_DoesNotNameFollowedInitiative(t *testing.T) {
 	initiativeID := notifyFollowers(t, server, signInWithDevice(server, "follower"))
 
 	push := requireOnePush(t, server)
-	assert.Equal(t, "An initiative reached its goal", push.Title)
+	assert.Equal(t, "An initiative reached its threshold", push.Title)
 	assert.Equal(t, "Open Rosini to see the details.", push.Body)
 	assert.NotEqual(t, initiativeID, push.NotificationID)
 }
