@@ -99,10 +99,11 @@ func TestBroadcastCounts_SkipsUnchangedCount(t *testing.T) {
 	viewer := hub.addViewer()
 	require.NoError(t, hub.BroadcastCounts(t.Context()))
 
-	hub.server.ExecuteSQL("UPDATE initiatives SET signature_count = 7")
+	initiativeID := apitest.QueryValue[uuid.UUID](hub.server, "SELECT id FROM initiatives")
+	hub.server.SignInCitizen().SignInitiative(initiativeID).RequireStatus(http.StatusCreated)
 	hub.runInBackground()
 
-	assert.EqualValues(t, 7, readCount(t, viewer).SignatureCount)
+	assert.EqualValues(t, 1, readCount(t, viewer).SignatureCount)
 }
 
 func TestRun_RepeatsCountAsHeartbeat(t *testing.T) {

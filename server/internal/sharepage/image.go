@@ -99,7 +99,7 @@ func drawHeader(canvas *gg.Context, text summaryText) {
 // drawTitle centres the title vertically in its box.
 func drawTitle(canvas *gg.Context, title string) {
 	const baselineRatio = 0.8
-	layout := layOutTitle(title, contentWidth, titleHeight)
+	layout := layOutTitle(title)
 	top := titleTop + (titleHeight-layout.getHeight())/2
 	canvas.SetFontFace(layout.face)
 	for index, line := range layout.lines {

@@ -58,13 +58,13 @@ func (layout titleLayout) getHeight() float64 {
 	return float64(len(layout.lines)) * layout.lineHeight
 }
 
-// layOutTitle wraps title at the largest size that fits in width × height pixels.
-func layOutTitle(title string, width, height float64) titleLayout {
+// layOutTitle wraps title at the largest size that fits in contentWidth × titleHeight pixels.
+func layOutTitle(title string) titleLayout {
 	title = removeMissingGlyphs(title)
 	for size := float64(maxTitleSize); ; size -= titleSizeStep {
 		face := mustCreateFace(boldFont, size)
-		layout := titleLayout{face: face, lines: wrapText(face, title, width), lineHeight: size * titleLineSpacing}
-		if layout.getHeight() <= height || size <= minTitleSize {
+		layout := titleLayout{face: face, lines: wrapText(face, title, contentWidth), lineHeight: size * titleLineSpacing}
+		if layout.getHeight() <= titleHeight || size <= minTitleSize {
 			return layout
 		}
 	}

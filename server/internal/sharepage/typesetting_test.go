@@ -22,7 +22,7 @@ func TestLayOutTitle_FitsEveryCharacterOfLongestTitles(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			require.Equal(t, 120, utf8.RuneCountInString(title))
 
-			layout := layOutTitle(title, contentWidth, titleHeight)
+			layout := layOutTitle(title)
 
 			assert.LessOrEqual(t, layout.getHeight(), float64(titleHeight))
 			for _, line := range layout.lines {
@@ -34,13 +34,13 @@ func TestLayOutTitle_FitsEveryCharacterOfLongestTitles(t *testing.T) {
 }
 
 func TestLayOutTitle_BreaksBetweenWords(t *testing.T) {
-	layout := layOutTitle(longestLatvianTitle, contentWidth, titleHeight)
+	layout := layOutTitle(longestLatvianTitle)
 
 	assert.Equal(t, longestLatvianTitle, strings.Join(layout.lines, " "))
 }
 
 func TestLayOutTitle_DropsCharactersMissingFromFont(t *testing.T) {
-	layout := layOutTitle("Koki 🌳 Rīgā", contentWidth, titleHeight)
+	layout := layOutTitle("Koki 🌳 Rīgā")
 
 	assert.Equal(t, []string{"Koki Rīgā"}, layout.lines)
 }
