@@ -22,7 +22,9 @@ test('news composer', async ({ app, capture, t }) => {
   await capture('news-composer-errors');
 
   await app.getControl(t('news.title'), 'textbox').fill('Saulkrastos būvēs pirmo laipu līdz jūrai');
-  await app.getControl(t('news.body'), 'textbox').fill('Dome solījusi darbus pabeigt līdz peldsezonai.');
+  await app
+    .getControl(t('news.body'), 'textbox')
+    .fill('Dome solījusi darbus pabeigt līdz peldsezonai.');
   await app.press(new RegExp(t('news.relatedInitiative')));
   await expect(app.getControl(/Pludmale/, 'radio')).toBeVisible();
   await capture('news-composer-initiative');
