@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { api, renderApp } from './renderApp';
 
@@ -18,3 +18,7 @@ export async function renderModeration() {
 
 /** Returns the bodies of the requests that the operation received. */
 export const listBodies = (operationId) => api.getRequests(operationId).map(({ body }) => body);
+
+/** Waits for the field with this label, and replaces its text. */
+export const typeText = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -63,7 +63,7 @@ func (s *Service) RenderCoverSheet(ctx context.Context, session identity.Session
 	sheet := coverSheet{
 		Detail:          detail,
 		PublicURL:       publicURL,
-		AnonymizedCount: int32(counts.AnonymizedCount),
+		AnonymizedCount: counts.AnonymizedCount,
 		TextSHA256:      computeTextSHA256(detail),
 		CreatedAt:       now,
 	}
