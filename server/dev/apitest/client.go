@@ -23,12 +23,15 @@ type JSON = map[string]any
 
 // Client calls the API as one user or visitor. It is safe for concurrent use.
 type Client struct {
-	// UserID is uuid.Nil for a visitor.
+	// UserID and Token are zero for a visitor.
 	UserID uuid.UUID
+	Token  string
 
 	t         testing.TB
 	serverURL string
 	headers   map[string]string
+	// allowsTransportErrors is false unless the test stops the server on purpose.
+	allowsTransportErrors bool
 }
 
 // Response is a whole HTTP response.
@@ -52,6 +55,13 @@ func (c *Client) WithHeader(name, value string) *Client {
 func (c *Client) WithServerURL(serverURL string) *Client {
 	copied := *c
 	copied.serverURL = serverURL
+	return &copied
+}
+
+// WithTransportErrorsAllowed returns a copy of the client whose transport errors do not fail the test.
+func (c *Client) WithTransportErrorsAllowed() *Client {
+	copied := *c
+	copied.allowsTransportErrors = true
 	return &copied
 }
 
@@ -86,7 +96,9 @@ func (c *Client) SignInitiative(initiativeID uuid.UUID) Response {
 func (c *Client) SendRequest(method, path string, body any) Response {
 	c.t.Helper()
 	response, err := c.exchangeMessages(method, path, body)
-	assert.NoError(c.t, err, "%s %s", method, path)
+	if !c.allowsTransportErrors {
+		assert.NoError(c.t, err, "%s %s", method, path)
+	}
 	response.t = c.t
 	return response
 }
@@ -114,9 +126,11 @@ func (c *Client) exchangeMessages(method, path string, body any) (response Respo
 		return Response{}, err
 	}
 	defer httpResponse.Body.Close()
-	response = Response{StatusCode: httpResponse.StatusCode, Header: httpResponse.Header}
-	response.Body, err = io.ReadAll(httpResponse.Body)
-	return response, err
+	responseBody, err := io.ReadAll(httpResponse.Body)
+	if err != nil {
+		return Response{}, err
+	}
+	return Response{StatusCode: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody}, nil
 }
 
 // RequireStatus stops the test unless the response has expectedStatusCode.

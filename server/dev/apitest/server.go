@@ -55,9 +55,26 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	serverURL := "http://" + listener.Addr().String()
+	server := NewStoppedServer(t, append([]Option{WithSetting("PUBLIC_URL", serverURL)}, options...)...)
+	server.URL = serverURL
 
+	serveErrors := make(chan error, 1)
+	ctx, stop := context.WithCancel(context.Background())
+	go func() { serveErrors <- server.Serve(ctx, listener) }()
+	t.Cleanup(func() {
+		httpClient.CloseIdleConnections()
+		stop()
+		assert.NoError(t, <-serveErrors)
+	})
+	return server
+}
+
+// NewStoppedServer builds a server that answers no request and works no job. It prepares and inspects
+// the database of a server in another process.
+func NewStoppedServer(t testing.TB, options ...Option) *Server {
+	t.Helper()
 	serverOptions := devserver.Options{
-		Environment: map[string]string{"PUBLIC_URL": serverURL, "DATABASE_MAX_CONNECTIONS": "10"},
+		Environment: map[string]string{"DATABASE_MAX_CONNECTIONS": "10"},
 		Logger:      slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Clock:       &fakeclock.Clock{},
 	}
@@ -70,17 +87,8 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	}
 	server, err := devserver.New(t.Context(), serverOptions)
 	require.NoError(t, err)
-
-	serveErrors := make(chan error, 1)
-	ctx, stop := context.WithCancel(context.Background())
-	go func() { serveErrors <- server.Serve(ctx, listener) }()
-	t.Cleanup(func() {
-		httpClient.CloseIdleConnections()
-		stop()
-		assert.NoError(t, <-serveErrors)
-		server.Close()
-	})
-	return &Server{Server: server, URL: serverURL, t: t}
+	t.Cleanup(server.Close)
+	return &Server{Server: server, t: t}
 }
 
 // NewVisitor returns a client with no token, which asks for English.
@@ -103,7 +111,7 @@ func (s *Server) SignInWith(person fakeidentity.Person, method identity.Method, 
 	require.NoError(s.t, err)
 
 	client := s.NewVisitor().WithHeader("Authorization", "Bearer "+token)
-	client.UserID = session.UserID
+	client.UserID, client.Token = session.UserID, token
 	return client
 }
 
@@ -116,6 +124,16 @@ func (s *Server) SignInCitizen() *Client {
 		FullName:     fmt.Sprintf("Signer%d Liepa", number),
 		Citizenship:  "LV",
 	})
+}
+
+// SignInCitizens is SignInCitizen for count people.
+func (s *Server) SignInCitizens(count int) []*Client {
+	s.t.Helper()
+	clients := make([]*Client, count)
+	for index := range clients {
+		clients[index] = s.SignInCitizen()
+	}
+	return clients
 }
 
 // SignInModerator signs in the test moderator.
