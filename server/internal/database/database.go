@@ -16,7 +16,11 @@ import (
 	"rosini.lv/server/internal/refusal"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// idleTransactionTimeout exceeds the longest wait inside a transaction, which is for the card processor.
+	idleTransactionTimeout = 15 * time.Second
+)
 
 // DB runs each query on a connection of its pool.
 type DB struct {
@@ -38,7 +42,10 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*DB
 	}
 	config.MaxConns = maxConnections
 	config.ConnConfig.ConnectTimeout = connectTimeout
-	config.AfterConnect = scanTimesInUTC
+	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
+		scanTimesInUTC(connection)
+		return limitIdleTransactions(ctx, connection)
+	}
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
@@ -52,13 +59,22 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*DB
 	return &DB{Queries: New(pool), Pool: pool}, nil
 }
 
-func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+func scanTimesInUTC(connection *pgx.Conn) {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+}
+
+// limitIdleTransactions makes PostgreSQL release the row locks of an instance that has frozen or lost its host.
+// They would otherwise block signing on every instance until TCP keepalive ends the session, after hours.
+// It keeps a timeout that the operator has set.
+func limitIdleTransactions(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, `
+		SELECT set_config('idle_in_transaction_session_timeout', $1, false)
+		WHERE current_setting('idle_in_transaction_session_timeout') = '0'`, idleTransactionTimeout.String())
+	return err
 }
 
 // Close closes the pool.

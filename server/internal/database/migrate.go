@@ -19,7 +19,11 @@ import (
 // Migrate applies the pending migrations of Rosini and of River. Instances that start together take turns.
 func (db *DB) Migrate(ctx context.Context) error {
 	return pgx.BeginFunc(ctx, db.Pool, func(lockTx pgx.Tx) error {
-		if _, err := lockTx.Exec(ctx, "SELECT pg_advisory_xact_lock(hashtext('rosini_migrations'))"); err != nil {
+		// lockTx is idle for as long as the migrations take on other connections.
+		_, err := lockTx.Exec(ctx, `
+			SET LOCAL idle_in_transaction_session_timeout = 0;
+			SELECT pg_advisory_xact_lock(hashtext('rosini_migrations'))`)
+		if err != nil {
 			return fmt.Errorf("acquire migration lock: %w", err)
 		}
 		if err := db.migrateRosini(); err != nil {

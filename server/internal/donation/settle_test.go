@@ -61,7 +61,7 @@ func TestSettle_JobRecordsChargeAfterCrash(t *testing.T) {
 	f := newFixture(t)
 	donor := f.SignInCitizen()
 	f.processor.interceptCharges(f.crashAfterCharge)
-	postDonation(donor, "key", "monthly", 500).RequireStatus(http.StatusInternalServerError)
+	postDonation(donor, "key", "monthly", 500).RequireStatus(http.StatusServiceUnavailable)
 
 	f.RunScheduledTasks()
 

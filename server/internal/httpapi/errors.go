@@ -6,6 +6,7 @@ import (
 	"net/http"
 
 	"rosini.lv/server/internal/calendar"
+	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/messages"
 	"rosini.lv/server/internal/refusal"
 )
@@ -34,6 +35,10 @@ func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error)
 		return
 	}
 	h.Logger.ErrorContext(r.Context(), "request failed", "route", getRoutePattern(r), "error", err)
+	if database.IsUnavailable(err) {
+		writeRefusal(w, r, http.StatusServiceUnavailable, refusal.ErrUnavailable)
+		return
+	}
 	writeRefusal(w, r, http.StatusInternalServerError, &refusal.Error{Code: "internal"})
 }
 

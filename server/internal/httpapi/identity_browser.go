@@ -13,6 +13,7 @@ import (
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/google/uuid"
 
+	"rosini.lv/server/internal/database"
 	"rosini.lv/server/internal/identity"
 	"rosini.lv/server/internal/messages"
 	"rosini.lv/server/internal/refusal"
@@ -133,6 +134,9 @@ func (h *Handlers) writeIdentityErrorPage(w http.ResponseWriter, r *http.Request
 	} else {
 		statusCode, messagePrefix = http.StatusInternalServerError, "identity.server_error"
 		h.Logger.ErrorContext(r.Context(), "request failed", "route", getRoutePattern(r), "error", cause)
+	}
+	if database.IsUnavailable(cause) {
+		statusCode = http.StatusServiceUnavailable
 	}
 	language := getLanguage(r.Context())
 	err := webpage.WriteNotice(w, statusCode, webpage.Notice{
