@@ -2,10 +2,12 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
 	"os"
+	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -41,6 +43,10 @@ func loadProductionSetup(environment map[string]string) (app.Config, app.Depende
 	}
 	if !strings.HasPrefix(config.PublicURL, "https://") {
 		return app.Config{}, app.Dependencies{}, fmt.Errorf("PUBLIC_URL is %q, expected an https:// address", config.PublicURL)
+	}
+	// The bytes 0, 1, 2… are the usual example key, and the key of the dev server.
+	if slices.IsSorted(config.HashKey) {
+		return app.Config{}, app.Dependencies{}, errors.New("PERSONAL_CODE_HASH_KEY is a publicly known key; generate one with `openssl rand -base64 32`")
 	}
 
 	identityProviders, err := providers.Load(environment)

@@ -27,15 +27,19 @@ type HashKey []byte
 // UnmarshalText reads a key of at least 32 random bytes in base64.
 func (k *HashKey) UnmarshalText(encoded []byte) error {
 	decoded, err := base64.StdEncoding.DecodeString(string(encoded))
-	distinctBytes := map[byte]bool{}
-	for _, keyByte := range decoded {
-		distinctBytes[keyByte] = true
-	}
-	if err != nil || len(decoded) < keySize || len(distinctBytes) < minimumDistinctKeyBytes {
+	if err != nil || len(decoded) < keySize || isRepetitive(decoded) {
 		return errors.New("PERSONAL_CODE_HASH_KEY must be at least 32 random bytes in base64, as from `openssl rand -base64 32`")
 	}
 	*k = decoded
 	return nil
+}
+
+func isRepetitive(key []byte) bool {
+	distinctBytes := map[byte]bool{}
+	for _, keyByte := range key {
+		distinctBytes[keyByte] = true
+	}
+	return len(distinctBytes) < minimumDistinctKeyBytes
 }
 
 // HashPersonalCode returns the value that identifies a person in the users table.
@@ -89,7 +93,8 @@ func (k *HandoverKey) UnmarshalText(encoded []byte) error {
 		return nil
 	}
 	decoded, err := base64.StdEncoding.DecodeString(string(encoded))
-	if err != nil || len(decoded) != keySize {
+	// Anyone can open a box that is sealed for a placeholder such as all zeros.
+	if err != nil || len(decoded) != keySize || isRepetitive(decoded) {
 		return errors.New("HANDOVER_PUBLIC_KEY must be `none` or the public key from `rosini handover keygen`")
 	}
 	k.PublicKey = (*[keySize]byte)(decoded)
