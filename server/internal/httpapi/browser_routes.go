@@ -1,15 +1,40 @@
 package httpapi
 
 import (
+	"net/http"
+	"strings"
+
 	"github.com/go-chi/chi/v5"
 
+	"rosini.lv/server/internal/refusal"
 	"rosini.lv/server/internal/webpage"
 )
 
 // addBrowserRoutes adds the operations tagged "browser", which have no generated handler.
 func (h *Handlers) addBrowserRoutes(router chi.Router) {
+	router = router.With(h.refuseOversizedBody)
 	router.Get("/static/{name}", webpage.ServeStaticFile)
 	h.addIdentityBrowserRoutes(router)
-	h.addCampaignBrowserRoutes(router)
-	h.addEmailBrowserRoutes(router)
+	h.addCampaignBrowserRoutes(router.With(h.refuseNULInQuery))
+	h.addEmailBrowserRoutes(router.With(applyDefaultTimeout))
+}
+
+func (h *Handlers) refuseOversizedBody(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if r.ContentLength > defaultMaxBodyBytes {
+			h.writeError(w, r, refusal.ErrTooLarge)
+			return
+		}
+		next.ServeHTTP(w, r)
+	})
+}
+
+func (h *Handlers) refuseNULInQuery(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if strings.Contains(r.URL.RawQuery, "%00") {
+			h.writeError(w, r, newMalformedField("query", refusal.FieldError{Code: "forbidden_character"}))
+			return
+		}
+		next.ServeHTTP(w, r)
+	})
 }

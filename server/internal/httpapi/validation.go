@@ -70,6 +70,9 @@ func checkJSONBody(r *http.Request) error {
 	if !utf8.Valid(body) {
 		return newMalformedField("body", refusal.FieldError{Code: "forbidden_character"})
 	}
+	if err := checkFieldNames(body); err != nil {
+		return err
+	}
 	if !bytes.Contains(body, []byte(`\u0000`)) {
 		return nil
 	}
