@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './ListRow';
 
 /**
- * A label and its value, for a `RowGroup`.
+ * A label and its value, for a `RowGroup`. At a large font scale the value is under the label.
  *
  * @param {object} props
  * @param {number} [props.numberOfLines] Truncates a value that has no spaces to wrap at.
@@ -22,9 +23,15 @@ export function KeyValueRow({
   numberOfLines,
   onPress,
 }) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row onPress={onPress}>
-      <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
+    <Row onPress={onPress} style={isLargeText && styles.stackedRow}>
+      <AppText
+        variant="bodySmall"
+        color="textSecondary"
+        style={isLargeText ? styles.stackedLabel : styles.label}
+      >
         {label}
       </AppText>
       <View style={styles.value}>
@@ -39,7 +46,9 @@ export function KeyValueRow({
 }
 
 const styles = StyleSheet.create({
+  stackedRow: { flexWrap: 'wrap', rowGap: SPACING.XS },
   label: { maxWidth: '50%' },
+  stackedLabel: { width: '100%' },
   value: {
     flex: 1,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { SPACING } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -21,6 +22,7 @@ export function Row({ onPress, style, ...viewProps }) {
  *
  * @param {object} props
  * @param {string} [props.icon] Shown in a tile of `tone`, unless `leading` replaces the tile.
+ *   A large font scale hides the tile, which leaves its width to the text.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron of a pressable row; null hides it.
  * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  * @param {boolean} [props.destructive] Uses the error colour.
@@ -38,13 +40,14 @@ export function ListRow({
   ...rowProps
 }) {
   const { colors } = useTheme();
+  const hasTile = !useIsLargeText() && Boolean(icon);
   const enabledTitleColor = destructive ? 'error' : 'text';
   const chevron = rowProps.onPress && <Icon name="chevron-right" size={22} color="textSecondary" />;
   const accessory = trailing === undefined ? chevron : trailing;
 
   return (
     <Row disabled={disabled || loading} aria-busy={loading} {...rowProps}>
-      {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'error' : tone} />)}
+      {leading ?? (hasTile && <IconTile icon={icon} tone={destructive ? 'error' : tone} />)}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : enabledTitleColor}>
           {title}

@@ -90,6 +90,11 @@ export class AppPage {
     );
   }
 
+  /** Undoes `holdRequests` and `failRequests`. */
+  async restoreRequests() {
+    await this.#page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+
   #matchApiPath(pathPattern) {
     return (url) => url.origin === this.#server.url && pathPattern.test(url.pathname);
   }

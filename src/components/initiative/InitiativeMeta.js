@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TOPIC_ICONS } from '../../constants/initiatives';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTarget } from '../../utils/initiatives';
 import { AppText } from '../AppText';
 import { StatusBadge } from '../Badge';
@@ -17,13 +18,18 @@ import { IconTile } from '../IconTile';
  */
 export function InitiativeMeta({ initiative, detail, badge }) {
   const { topic, status } = initiative;
+  const isLargeText = useIsLargeText();
   // Subscribes to language changes for `formatTarget`.
   useTranslation();
 
   return (
-    <View style={styles.meta}>
+    <View style={[styles.meta, isLargeText && styles.wrappedMeta]}>
       {topic && <IconTile icon={TOPIC_ICONS[topic]} tone={topic} size={28} />}
-      <AppText variant="caption" color="textSecondary" style={styles.target}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={[styles.target, isLargeText && styles.wideTarget]}
+      >
         {[formatTarget(initiative), detail].filter(Boolean).join(' · ')}
       </AppText>
       {badge === undefined ? <StatusBadge status={status} /> : badge}
@@ -33,5 +39,8 @@ export function InitiativeMeta({ initiative, detail, badge }) {
 
 const styles = StyleSheet.create({
   meta: { flexDirection: 'row', alignItems: 'center', gap: SPACING.SM },
+  wrappedMeta: { flexWrap: 'wrap' },
   target: { flex: 1, minWidth: '25%' },
+  // `minWidth` moves the badge to the next line.
+  wideTarget: { minWidth: '80%' },
 });

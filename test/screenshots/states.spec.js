@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../playwright/fixtures';
+import { ADULT, MODERATOR } from '../playwright/persons';
+
+const UNKNOWN_ID = randomUUID();
+
+/** Screens that load their content with one request. `apiPath` matches that request. */
+const DATA_SCREENS = [
+  { name: 'news', path: '/news', apiPath: /^\/news$/ },
+  { name: 'news-detail', path: `/news/${UNKNOWN_ID}`, apiPath: /^\/news\// },
+  { name: 'privacy-notice', path: '/privacy', apiPath: /^\/config$/ },
+  { name: 'activity', path: '/activity', apiPath: /^\/me\/signatures$/ },
+  { name: 'donations-history', path: '/profile/donations', apiPath: /^\/me\/donations$/ },
+  { name: 'my-initiative', path: `/my-initiatives/${UNKNOWN_ID}`, apiPath: /^\/me\/initiatives/ },
+  { name: 'donations-ledger', path: '/moderation/donations', apiPath: /donation-totals$/ },
+  {
+    name: 'moderation-initiative',
+    path: `/moderation/initiatives/${UNKNOWN_ID}`,
+    apiPath: /^\/moderation\/initiatives\//,
+  },
+];
+
+const PRIVATE_SCREENS = [
+  { name: 'donations-history', path: '/profile/donations' },
+  { name: 'my-initiative', path: `/my-initiatives/${UNKNOWN_ID}` },
+  { name: 'moderation', path: '/moderation' },
+];
+
+test.use({ hasSampleData: false });
+
+for (const { name, path, apiPath } of DATA_SCREENS) {
+  test(`${name} without data`, async ({ app, capture, server, t }) => {
+    await app.signIn(MODERATOR);
+    await app.holdRequests(apiPath);
+    await app.open(path);
+    await expect(app.getControl(t('common.loading'), 'progressbar')).toBeVisible();
+    await capture(`state-${name}-loading`);
+
+    await app.failRequests(apiPath);
+    await app.open(path);
+    await expect(app.getText(t('states.errorTitle'))).toBeVisible();
+    await capture(`state-${name}-error`);
+
+    await app.restoreRequests();
+    await server.stop();
+    await app.open(path);
+    await expect(app.getText(t('states.offlineTitle'))).toBeVisible();
+    await capture(`state-${name}-offline`);
+  });
+}
+
+test('private screens of a visitor', async ({ app, capture, t }) => {
+  for (const { name, path } of PRIVATE_SCREENS) {
+    await app.open(path);
+    await expect(app.getControl(t('common.identify'))).toBeVisible();
+    await capture(`state-${name}-signed-out`);
+  }
+});
+
+test('audit log without data', async ({ app, capture, t }) => {
+  await app.signIn(MODERATOR);
+  await app.failRequests(/audit-log$/);
+  await app.open('/moderation');
+  await app.press(t('moderation.tools.auditLog'));
+  await expect(app.getText(t('states.errorTitle'))).toBeVisible();
+  await capture('state-audit-log-error');
+});
+
+test('Identify offline', async ({ app, capture, context, t }) => {
+  await app.open('/activity');
+  await app.press(t('common.identify'));
+  await expect(app.getCard('Swedbank')).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.getText(t('common.offlineBanner'))).toBeVisible();
+  await capture('state-identify-offline');
+});
+
+test('profile offline', async ({ app, capture, context, t }) => {
+  await app.signIn(ADULT);
+  await app.open('/profile');
+  await expect(app.getText(t('notificationSettings.news.subtitle'))).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.getText(t('common.offlineBanner'))).toBeVisible();
+  await capture('state-profile-offline');
+
+  await app.press(new RegExp(`^${t('common.language')}`));
+  await expect(app.getControl('English', 'radio')).toBeVisible();
+  await capture('profile-language');
+});
