@@ -61,6 +61,17 @@ func TestRenewal_ChargesOncePerPeriod(t *testing.T) {
 	assert.Equal(t, 2, f.processor.countCharges())
 }
 
+func TestRenewal_AfterRestoreOfOlderBackupChargesNothingAgain(t *testing.T) {
+	f, _, _ := newMonthlyFixture(t)
+	f.runTasksOn("2027-02-10")
+	f.ExecuteSQL("DELETE FROM donation_payments WHERE period_start = '2027-02-10'; UPDATE donations SET next_charge_date = '2027-02-10'")
+
+	f.runTasksOn("2027-02-11")
+
+	assert.Equal(t, []string{"succeeded", "succeeded"}, f.listPaymentStatuses())
+	assert.Equal(t, 2, f.processor.countCharges())
+}
+
 func TestRenewal_ReturnsTo31stAfterShorterMonth(t *testing.T) {
 	f := newFixture(t)
 	f.setDate("2027-01-31")

@@ -88,7 +88,8 @@ func (s *Service) findOrCreateCharge(
 
 func buildChargeRequest(donation database.Donation, payment database.DonationPayment) ChargeRequest {
 	request := ChargeRequest{
-		IdempotencyKey: fmt.Sprintf("%s-%d", payment.ID, payment.AttemptNumber),
+		// The key holds no payment id: a restored backup opens the same renewal under a new id, and must find its charge.
+		IdempotencyKey: fmt.Sprintf("%s-%s-%d", donation.ID, payment.PeriodStart.Format(time.DateOnly), payment.AttemptNumber),
 		AmountCents:    donation.AmountCents,
 		Language:       donation.Language,
 	}
