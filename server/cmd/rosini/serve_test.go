@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"rosini.lv/server/dev/apitest"
 	"rosini.lv/server/internal/identity"
 )
 
@@ -97,9 +98,27 @@ func TestServe_ExitsOnDatabaseOfAnotherHashKey(t *testing.T) {
 	assert.Equal(t, 1, process.waitForExit())
 }
 
+func emptyDatabase(server *apitest.Server) {
+	server.ExecuteSQL("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+}
+
+func TestSIGKILL_DuringMigrationLetsNextStartContinue(t *testing.T) {
+	server := newFixtureServer(t)
+	emptyDatabase(server)
+	lock := holdLock(t, server, "BEGIN; CREATE TABLE signatures ()")
+	process := launchProcess(t, server.Config.DatabaseURL, nil)
+	lock.waitForBlockedSession()
+
+	process.kill()
+	lock.release()
+
+	_, serverURL := startProcess(t, server.Config.DatabaseURL, nil)
+	server.NewVisitor().WithServerURL(serverURL).Get("/initiatives").RequireStatus(http.StatusOK)
+}
+
 func TestServe_TwoInstancesStartAtOnceOnEmptyDatabase(t *testing.T) {
 	server := newFixtureServer(t)
-	server.ExecuteSQL("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+	emptyDatabase(server)
 
 	processes := []*serverProcess{launchProcess(t, server.Config.DatabaseURL, nil), launchProcess(t, server.Config.DatabaseURL, nil)}
 

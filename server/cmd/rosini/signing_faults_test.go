@@ -6,9 +6,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"rosini.lv/server/dev/apitest"
 	"rosini.lv/server/dev/faulttest"
@@ -27,30 +25,12 @@ const (
 	lockInitiativesStatements = "BEGIN; SELECT FROM initiatives FOR UPDATE"
 )
 
-// blockedSigning is a sign request that waits for a lock in PostgreSQL.
-type blockedSigning struct {
-	releaseLock func()
-	response    chan apitest.Response
-}
-
-// startBlockedSigning runs lockStatements in a session of its own, and returns when the request of signer waits for them.
-func startBlockedSigning(t *testing.T, server *apitest.Server, lockStatements string, signer *apitest.Client, initiativeID uuid.UUID) blockedSigning {
-	t.Helper()
-	lockHolder, err := pgx.Connect(t.Context(), server.Config.DatabaseURL)
-	require.NoError(t, err)
-	_, err = lockHolder.Exec(t.Context(), lockStatements)
-	require.NoError(t, err)
-
-	signing := blockedSigning{
-		releaseLock: func() { require.NoError(t, lockHolder.Close(t.Context())) },
-		response:    make(chan apitest.Response, 1),
-	}
-	go func() { signing.response <- signer.WithTransportErrorsAllowed().SignInitiative(initiativeID) }()
-	faulttest.WaitUntil(t, "the request waits for the lock", func() bool {
-		return apitest.QueryValue[bool](server,
-			"SELECT EXISTS (SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid)))", lockHolder.PgConn().PID())
-	})
-	return signing
+// startBlockedSigning returns when the request of signer waits for lock. The channel receives its response.
+func startBlockedSigning(lock heldLock, signer *apitest.Client, initiativeID uuid.UUID) <-chan apitest.Response {
+	response := make(chan apitest.Response, 1)
+	go func() { response <- signer.WithTransportErrorsAllowed().SignInitiative(initiativeID) }()
+	lock.waitForBlockedSession()
+	return response
 }
 
 // retrySignatures signs again for each signer, and expects a duplicate for each signature that was acknowledged.
@@ -87,12 +67,13 @@ func TestSIGKILL_DuringCommitMakesRetryADuplicate(t *testing.T) {
 	server := newFixtureServer(t)
 	initiativeID, signer := server.CreateInitiative(fixtures.Initiative{}), server.SignInCitizen()
 	process, firstURL := startProcess(t, server.Config.DatabaseURL, nil)
-	signing := startBlockedSigning(t, server, blockCommitStatements, signer.WithServerURL(firstURL), initiativeID)
+	lock := holdLock(t, server, blockCommitStatements)
+	response := startBlockedSigning(lock, signer.WithServerURL(firstURL), initiativeID)
 
 	process.kill()
-	signing.releaseLock()
+	lock.release()
 
-	assert.Zero(t, (<-signing.response).StatusCode)
+	assert.Zero(t, (<-response).StatusCode)
 	_, secondURL := startProcess(t, server.Config.DatabaseURL, nil)
 	signer.WithServerURL(secondURL).SignInitiative(initiativeID).RequireRefusal(http.StatusConflict, "duplicate")
 	faulttest.AssertSignatureCount(t, server, 1)
@@ -102,14 +83,15 @@ func TestSIGTERM_LetsRequestFinish(t *testing.T) {
 	server := newFixtureServer(t)
 	initiativeID := server.CreateInitiative(fixtures.Initiative{})
 	process, serverURL := startProcess(t, server.Config.DatabaseURL, nil)
-	signing := startBlockedSigning(t, server, blockCommitStatements, server.SignInCitizen().WithServerURL(serverURL), initiativeID)
+	lock := holdLock(t, server, blockCommitStatements)
+	response := startBlockedSigning(lock, server.SignInCitizen().WithServerURL(serverURL), initiativeID)
 
 	process.sendSignal(syscall.SIGTERM)
 	visitor := server.NewVisitor().WithServerURL(serverURL).WithTransportErrorsAllowed()
 	faulttest.WaitUntil(t, "the process refuses connections", func() bool { return visitor.Get("/health").StatusCode == 0 })
-	signing.releaseLock()
+	lock.release()
 
-	assert.Equal(t, http.StatusCreated, (<-signing.response).StatusCode)
+	assert.Equal(t, http.StatusCreated, (<-response).StatusCode)
 	assert.Zero(t, process.waitForExit())
 }
 
@@ -119,10 +101,11 @@ func TestSIGSTOP_DoesNotBlockSigningOnAnotherInstance(t *testing.T) {
 	initiativeID := server.CreateInitiative(fixtures.Initiative{})
 	_, otherURL := startProcess(t, server.Config.DatabaseURL, nil)
 	process, stoppedURL := startProcess(t, server.Config.DatabaseURL, map[string]string{"PGOPTIONS": "-c idle_in_transaction_session_timeout=2s"})
-	signing := startBlockedSigning(t, server, lockInitiativesStatements, server.SignInCitizen().WithServerURL(stoppedURL), initiativeID)
+	lock := holdLock(t, server, lockInitiativesStatements)
+	startBlockedSigning(lock, server.SignInCitizen().WithServerURL(stoppedURL), initiativeID)
 
 	process.sendSignal(syscall.SIGSTOP)
-	signing.releaseLock()
+	lock.release()
 
 	server.SignInCitizen().WithServerURL(otherURL).SignInitiative(initiativeID).RequireStatus(http.StatusCreated)
 }

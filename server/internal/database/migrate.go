@@ -4,8 +4,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"strings"
 
 	"github.com/golang-migrate/migrate/v4"
+	migratedatabase "github.com/golang-migrate/migrate/v4/database"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
@@ -47,7 +50,7 @@ func (db *DB) migrateRosini() error {
 	}
 	defer driver.Close()
 
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", &atomicDriver{Driver: driver})
 	if err != nil {
 		return err
 	}
@@ -55,6 +58,25 @@ func (db *DB) migrateRosini() error {
 		return err
 	}
 	return nil
+}
+
+// atomicDriver commits each migration together with its version. golang-migrate by itself marks the database
+// as dirty during a migration, and after a kill at that point no instance starts until an operator repairs it.
+type atomicDriver struct {
+	migratedatabase.Driver
+	targetVersion int
+}
+
+// SetVersion is called before and after each Run, which stores the version.
+func (d *atomicDriver) SetVersion(version int, _ bool) error {
+	d.targetVersion = version
+	return nil
+}
+
+// Run sends all statements in one query, which PostgreSQL runs as one transaction.
+func (d *atomicDriver) Run(migration io.Reader) error {
+	storeVersion := fmt.Sprintf("\n; DELETE FROM schema_migrations; INSERT INTO schema_migrations VALUES (%d, false)", d.targetVersion)
+	return d.Driver.Run(io.MultiReader(migration, strings.NewReader(storeVersion)))
 }
 
 func (db *DB) migrateRiver(ctx context.Context) error {
