@@ -21,21 +21,25 @@ type operation struct {
 	inputs map[position]*openapi3.Schema
 }
 
-// runForEachOperation runs test as a subtest for each operation of openapi.yaml for which isSelected is true.
-func runForEachOperation(t *testing.T, isSelected func(operation) bool, test func(*testing.T, operation)) {
+func listOperations(t *testing.T) (operations []operation) {
 	document, err := api.LoadDocument()
 	require.NoError(t, err)
-	selectedCount := 0
 	for _, path := range slices.Sorted(maps.Keys(document.Paths.Map())) {
 		pathItem := document.Paths.Value(path)
 		for _, method := range slices.Sorted(maps.Keys(pathItem.Operations())) {
-			if loaded := loadOperation(pathItem, method, path); isSelected(loaded) {
-				selectedCount++
-				t.Run(loaded.OperationID, func(t *testing.T) { test(t, loaded) })
-			}
+			operations = append(operations, loadOperation(pathItem, method, path))
 		}
 	}
-	require.Positive(t, selectedCount)
+	return operations
+}
+
+// runForEachOperation runs test as a subtest for each operation of openapi.yaml for which isSelected is true.
+func runForEachOperation(t *testing.T, isSelected func(operation) bool, test func(*testing.T, operation)) {
+	selected := slices.DeleteFunc(listOperations(t), func(o operation) bool { return !isSelected(o) })
+	require.NotEmpty(t, selected)
+	for _, o := range selected {
+		t.Run(o.OperationID, func(t *testing.T) { test(t, o) })
+	}
 }
 
 func loadOperation(pathItem *openapi3.PathItem, method, path string) operation {

@@ -14,7 +14,9 @@ func TestDatabaseOutage_GivesUnavailableAndNeverInternalError(t *testing.T) {
 	proxy := faulttest.StartDatabaseProxy(t)
 	s := newSweep(t, apitest.WithSetting("DATABASE_URL", proxy.DatabaseURL))
 	validRequests := map[string]request{}
-	runForEachOperation(t, isAnyOperation, func(t *testing.T, o operation) { validRequests[o.OperationID] = s.buildValidRequest(t, o) })
+	for _, o := range listOperations(t) {
+		validRequests[o.OperationID] = s.buildValidRequest(t, o)
+	}
 	s.WaitForJobs()
 
 	proxy.StartOutage()
