@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 
+import { secureStorage } from '../../src/services/secureStorage';
 import { FakeApi } from '../fakeApi/FakeApi';
 import { device } from './device';
 import { loadApp } from './loadApp';
@@ -60,7 +61,7 @@ export async function renderApp({
   device.isConnected = api.isReachable = !isOffline;
   if (user) {
     const session = { token: api.users.createToken(user), user };
-    device.secureStore.set('session', JSON.stringify({ version: 1, value: session }));
+    await secureStorage.setItem('session', JSON.stringify({ version: 1, value: session }));
   }
 
   const RootComponent = loadApp(services);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import { secureStorage } from '../secureStorage';
@@ -22,4 +23,12 @@ test('stores a value for this device only', async () => {
   expect(SecureStore.setItemAsync.mock.lastCall[2]).toStrictEqual({
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
+});
+
+test('reads null after a reinstallation, which clears only AsyncStorage', async () => {
+  await secureStorage.setItem('session', 'secret');
+
+  await AsyncStorage.clear();
+
+  expect(await secureStorage.getItem('session')).toBeNull();
 });
