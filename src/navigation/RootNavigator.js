@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useSignedOutCacheCleanup } from '../api/queryClient';
 import { useProfileQuery } from '../api/session';
 import { useServices } from '../services/ServicesContext';
 import { navigationRef } from './navigationRef';
@@ -35,6 +36,7 @@ export function RootNavigator() {
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   useProfileQuery();
+  useSignedOutCacheCleanup();
 
   // A modal is a card that slides up, since a native iOS modal would cover dialogs and the snackbar.
   function getAnimation(isModal) {

@@ -88,6 +88,14 @@ describe('sign-out', () => {
     await waitFor(async () => expect(await readStoredText()).not.toContain(signature.receipt_code));
   });
 
+  test('is completed by the next start if the cache was not written in time', async () => {
+    device.secureStore.delete('session');
+
+    await renderApp();
+
+    await waitFor(async () => expect(await readStoredText()).not.toContain(signature.receipt_code));
+  });
+
   test('revokes the token', async () => {
     const { token } = api.getRequests('listSignatures')[0];
 
