@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../constants/theme';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
@@ -67,7 +69,10 @@ export function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const ownScrollRef = useRef(null);
+  const contentRef = scrollRef ?? ownScrollRef;
   const bottomColor = footer ? colors.surface : colors.background;
+  useScrollToFocusedInput(contentRef);
 
   return (
     // The bottom inset is outside the avoiding view, so it adds no gap above an open keyboard.
@@ -87,7 +92,7 @@ export function Screen({
           />
         )}
         {scrollable ? (
-          <ScrollContent ref={scrollRef} onRefresh={onRefresh}>
+          <ScrollContent ref={contentRef} onRefresh={onRefresh}>
             {children}
           </ScrollContent>
         ) : (

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { focusManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
@@ -15,6 +16,8 @@ import { persistSession, restoreSession } from '../stores/sessionStore';
 import { restoreSettings } from '../stores/settingsStore';
 
 const FONT_ASSETS = {
+  // An icon has no size until its font is loaded, so the first screen would shift.
+  ...MaterialCommunityIcons.font,
   [FONTS.REGULAR]: Inter_400Regular,
   [FONTS.MEDIUM]: Inter_500Medium,
   [FONTS.SEMIBOLD]: Inter_600SemiBold,
