@@ -1,21 +1,25 @@
-// Fails if the bundles in dist/ or the production server contain code from a dev or test directory.
-// Run it after `npm run build`.
+// Fails if the bundles in dist/ or the production server contain code from a dev or test directory,
+// or if a bundle exceeds its size limit. Run it after `npm run build`.
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const DEV_PATH_PATTERN = /(^|\/)(dev|test|__tests__)(\/|$)/;
+const MAX_BUNDLE_BYTES = 5_000_000;
+
+/** Returns the path of the file with `extension` in a platform's bundle directory. */
+function findBundleFile(platform, extension) {
+  const bundleDirectory = path.join(ROOT_DIRECTORY, 'dist/_expo/static/js', platform);
+  const fileName = fs.readdirSync(bundleDirectory).find((name) => name.endsWith(extension));
+  if (!fileName) throw new Error(`${bundleDirectory} has no ${extension} file`);
+  return path.join(bundleDirectory, fileName);
+}
 
 /** Lists the project's files in a platform's bundle, from the bundle's source map. */
 function listBundleSources(platform) {
-  const bundleDirectory = path.join(ROOT_DIRECTORY, 'dist/_expo/static/js', platform);
-  return fs
-    .readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => JSON.parse(fs.readFileSync(path.join(bundleDirectory, fileName))).sources,
-    )
+  const { sources } = JSON.parse(fs.readFileSync(findBundleFile(platform, '.map')));
+  return sources
     .filter((source) => !source.includes('node_modules/'))
     .map((source) => source.replace(ROOT_DIRECTORY, ''));
 }
@@ -40,6 +44,17 @@ function checkSources(buildName, sources) {
   console.log(`${buildName}: none of ${sources.length} sources is from a dev or test directory`);
 }
 
+function checkBundleSize(buildName, platform) {
+  const { size } = fs.statSync(findBundleFile(platform, '.hbc'));
+  if (size >= MAX_BUNDLE_BYTES) {
+    throw new Error(`${buildName} has ${size} bytes, and must be under ${MAX_BUNDLE_BYTES}`);
+  }
+
+  console.log(`${buildName}: ${size} bytes of Hermes bytecode, under ${MAX_BUNDLE_BYTES}`);
+}
+
+checkBundleSize('iOS bundle', 'ios');
+checkBundleSize('Android bundle', 'android');
 checkSources('iOS bundle', listBundleSources('ios'));
 checkSources('Android bundle', listBundleSources('android'));
 checkSources('Server binary', listServerPackages());
