@@ -17,8 +17,7 @@ const RECEIPT_LIST_TIMEOUT_MS = 60_000;
 
 function getDailyCountOptions(initiativeId) {
   return queryOptions({
-    // The key extends the detail's, so whatever invalidates the detail invalidates the counts.
-    queryKey: [...initiativeKeys.detail(initiativeId), 'dailyCounts'],
+    queryKey: initiativeKeys.dailyCounts(initiativeId),
     async queryFn({ signal }) {
       const path = `/initiatives/${encodeURIComponent(initiativeId)}/daily-counts`;
       const page = await fetchJson(path, { anonymous: true, signal });

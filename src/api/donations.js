@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useServices } from '../services/ServicesContext';
 import { useIsSignedIn } from '../stores/sessionStore';
-import { apiClient, fetchJson, getRequestHeaders } from './client';
+import { apiClient, fetchJson } from './client';
+import { useFileExport } from './fileExport';
 import { usePaginatedQuery } from './pagination';
 
 /** The prefix of every query that a payment or a cancellation changes. */
@@ -78,21 +78,16 @@ export function useDonationTotals() {
   return useQuery({
     queryKey: [...DONATIONS_QUERY_KEY, 'totals'],
     queryFn: ({ signal }) => fetchJson('/moderation/donation-totals', { signal }),
-    enabled: useIsSignedIn(),
+    // Staff data does not stay on the phone.
+    meta: { persist: false },
   });
 }
 
 /** Shares the payment ledger with `mutate(month)`, for a `YYYY-MM` month or null for all. */
 export function useExportLedger() {
-  const { apiUrl, fileExport } = useServices();
-
-  return useMutation({
-    mutationFn: (month) =>
-      fileExport.exportFile({
-        fileName: month ? `rosini-payments-${month}.csv` : 'rosini-payments.csv',
-        mimeType: 'text/csv',
-        url: `${apiUrl}/moderation/payments.csv${month ? `?month=${month}` : ''}`,
-        headers: getRequestHeaders(),
-      }),
-  });
+  return useFileExport((month) => ({
+    fileName: month ? `rosini-payments-${month}.csv` : 'rosini-payments.csv',
+    mimeType: 'text/csv',
+    path: `/moderation/payments.csv${month ? `?month=${month}` : ''}`,
+  }));
 }

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { fetchJson } from './client';
 import { getItems, mapItems, usePaginatedQuery } from './pagination';
 import { initiativeKeys } from './queryKeys';
@@ -11,15 +12,20 @@ const LIST_KEYS = [initiativeKeys.lists, initiativeKeys.signed, initiativeKeys.f
  *
  * @param {object} filters The query parameters of `GET /initiatives`.
  */
-export function useInitiativeList(filters, { enabled = true } = {}) {
+export function useInitiativeList(filters) {
   return usePaginatedQuery({
     queryKey: initiativeKeys.list(filters),
     path: '/initiatives',
     params: filters,
     anonymous: true,
-    enabled,
     meta: { persist: !filters.search },
   });
+}
+
+/** Queries the published initiatives in any status that match `searchText`, once typing pauses. */
+export function useInitiativeSearch(searchText) {
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  return useInitiativeList({ status: 'all', sort: 'newest', search });
 }
 
 /** Queries a published initiative's `InitiativeDetail`. */

@@ -1,9 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useServices } from '../services/ServicesContext';
-import { useCurrentUser } from '../stores/sessionStore';
-import { apiClient, fetchJson, getRequestHeaders } from './client';
+import { useIsModerator } from '../stores/sessionStore';
+import { apiClient, fetchJson } from './client';
+import { useFileExport } from './fileExport';
 import { usePaginatedQuery } from './pagination';
+import { MUNICIPALITIES_QUERY_KEY } from './platform';
 import { initiativeKeys } from './queryKeys';
 
 const QUEUE_COUNT_INTERVAL_MS = 60_000;
@@ -21,11 +22,6 @@ const QUERY_OPTIONS = { staleTime: 0, meta: { persist: false } };
 
 const buildInitiativePath = (initiativeId) =>
   `/moderation/initiatives/${encodeURIComponent(initiativeId)}`;
-
-/** Reports whether the signed-in user has the moderator role. */
-export function useIsModerator() {
-  return useCurrentUser()?.role === 'moderator';
-}
 
 /** Queries the `QueueCounts`, and keeps them current. */
 export function useQueueCounts() {
@@ -107,21 +103,15 @@ export function useUpdateThreshold(municipalityId) {
       apiClient.patch(`/moderation/municipalities/${municipalityId}`, {
         signature_threshold: threshold,
       }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['municipalities'] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: MUNICIPALITIES_QUERY_KEY }),
   });
 }
 
 /** Downloads a hand-over document and opens the share sheet, with `mutate({resource, fileName, mimeType})`. */
 export function useExportHandoverDocument(initiativeId) {
-  const { apiUrl, fileExport } = useServices();
-
-  return useMutation({
-    mutationFn: ({ resource, fileName, mimeType }) =>
-      fileExport.exportFile({
-        fileName,
-        mimeType,
-        url: `${apiUrl}${buildInitiativePath(initiativeId)}/${resource}`,
-        headers: getRequestHeaders(),
-      }),
-  });
+  return useFileExport(({ resource, fileName, mimeType }) => ({
+    fileName,
+    mimeType,
+    path: `${buildInitiativePath(initiativeId)}/${resource}`,
+  }));
 }

@@ -5,7 +5,8 @@ import { usePaginatedQuery } from './pagination';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-const newsKeys = {
+/** The query keys of news. */
+export const newsKeys = {
   lists: ['news', 'list'],
   list: (params) => ['news', 'list', params],
   item: (newsId) => ['news', 'item', newsId],

@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchJson } from './client';
 
+export const MUNICIPALITIES_QUERY_KEY = ['municipalities'];
+
 const selectItems = (page) => page.items;
 
 /** Queries what the server offers: its `PublicConfig`. */
@@ -15,7 +17,7 @@ export function useConfig() {
 /** Queries all municipalities as an array. */
 export function useMunicipalities() {
   return useQuery({
-    queryKey: ['municipalities'],
+    queryKey: MUNICIPALITIES_QUERY_KEY,
     queryFn: ({ signal }) => fetchJson('/municipalities', { anonymous: true, signal }),
     select: selectItems,
   });

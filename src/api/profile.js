@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useServices } from '../services/ServicesContext';
 import { updateSessionUser } from '../stores/sessionStore';
-import { apiClient, getRequestHeaders } from './client';
+import { apiClient } from './client';
 import { DONATIONS_QUERY_KEY } from './donations';
+import { useFileExport } from './fileExport';
 
 /** Changes run in order, so that the last response holds all of them. */
 const PROFILE_SCOPE = { id: 'profile' };
@@ -42,15 +42,9 @@ export function useCancelDeletion() {
 
 /** Downloads the user's data and opens the share sheet for the file. */
 export function useExportData() {
-  const { apiUrl, fileExport } = useServices();
-
-  return useMutation({
-    mutationFn: () =>
-      fileExport.exportFile({
-        fileName: 'rosini-data.json',
-        mimeType: 'application/json',
-        url: `${apiUrl}/me/export`,
-        headers: getRequestHeaders(),
-      }),
-  });
+  return useFileExport(() => ({
+    fileName: 'rosini-data.json',
+    mimeType: 'application/json',
+    path: '/me/export',
+  }));
 }

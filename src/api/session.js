@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { endSession, updateSessionUser, useIsSignedIn } from '../stores/sessionStore';
 import { apiClient, fetchJson } from './client';
 
-export const PROFILE_QUERY_KEY = ['me', 'profile'];
+const PROFILE_QUERY_KEY = ['me', 'profile'];
 export const SIGN_OUT_MUTATION_KEY = ['signOut'];
 
 /** Starts an identification, and resolves to its `IdentitySession`. */

@@ -16,13 +16,13 @@ import { AppText } from './AppText';
 import { Auseklis } from './Auseklis';
 import { Icon } from './Icon';
 
-const STAGE_HEIGHT = 176;
+const CONFETTI_AREA_HEIGHT = 176;
 const ANIMATION = { duration: 1100, easing: Easing.out(Easing.cubic) };
 
 // Multiples of irrational numbers spread the pieces evenly without a visible grid.
 const CONFETTI_PIECES = Array.from({ length: 30 }, (_, index) => ({
   left: `${2 + 94 * ((index * 0.7549) % 1)}%`,
-  fallDistance: (STAGE_HEIGHT - 24) * ((0.1 + index * 0.5698) % 1),
+  fallDistance: (CONFETTI_AREA_HEIGHT - 24) * ((0.1 + index * 0.5698) % 1),
   rotation: 180 + ((index * 67) % 360),
   color: CONFETTI_COLORS[Math.floor(index / 3) % CONFETTI_COLORS.length],
 }));
@@ -60,7 +60,7 @@ export function Celebration({ title, message, icon = 'check-bold' }) {
 
   return (
     <View style={styles.celebration}>
-      <View aria-hidden style={styles.stage}>
+      <View aria-hidden style={styles.confettiArea}>
         {CONFETTI_PIECES.map((piece) => (
           <ConfettiPiece key={piece.left} piece={piece} progress={progress} />
         ))}
@@ -84,8 +84,8 @@ export function Celebration({ title, message, icon = 'check-bold' }) {
 
 const styles = StyleSheet.create({
   celebration: { gap: SPACING.SM, marginBottom: SPACING.XS },
-  stage: {
-    height: STAGE_HEIGHT,
+  confettiArea: {
+    height: CONFETTI_AREA_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
     marginBottom: SPACING.SM,

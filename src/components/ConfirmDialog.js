@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
@@ -28,12 +30,21 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // A portal is above every screen, also one that a link or a push opens meanwhile.
+  const isShown = useIsFocused() && visible;
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => {
+    if (isShown) {
+      Keyboard.dismiss();
+    }
+  }, [isShown]);
 
   return (
     <Portal>
       <Modal
         overlayAccessibilityLabel={t('common.close')}
-        visible={visible}
+        visible={isShown}
         dismissable={!loading}
         onDismiss={onDismiss}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}

@@ -11,17 +11,24 @@ import { QueryContent } from './QueryContent';
 import { RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
 
+/** The empty state of a municipality search. */
+export function NoMunicipalityFound() {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="map-search-outline"
+      title={t('municipalityPicker.emptyTitle')}
+      message={t('municipalityPicker.emptyMessage')}
+    />
+  );
+}
+
 function MunicipalityRows({ municipalities, selectedId, showThresholds, onSelect }) {
   const { t } = useTranslation();
 
   if (municipalities.length === 0) {
-    return (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('municipalityPicker.emptyTitle')}
-        message={t('municipalityPicker.emptyMessage')}
-      />
-    );
+    return <NoMunicipalityFound />;
   }
   return municipalities.map((municipality) => (
     <RadioRow

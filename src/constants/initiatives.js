@@ -13,6 +13,9 @@ export const TOPIC_ICONS = {
 
 export const TOPICS = Object.keys(TOPIC_ICONS);
 
+/** The statuses in which an initiative accepts signatures until its deadline. */
+export const OPEN_STATUSES = ['collecting', 'threshold_reached'];
+
 export const STATUS_TONES = {
   draft: 'neutral',
   in_review: 'info',

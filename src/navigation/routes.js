@@ -1,3 +1,5 @@
+import { getInitialURL } from 'expo-linking';
+
 import * as campaign from '../screens/campaign/routes';
 import * as donations from '../screens/donations/routes';
 import * as drafts from '../screens/drafts/routes';
@@ -38,6 +40,8 @@ export function createLinking(apiUrl) {
 
   return {
     prefixes: ['rosini://', apiUrl],
+    // The default drops a link that takes over 150 ms to read, as it can on a slow cold start.
+    getInitialURL,
     config: {
       // A screen opened by a link on a cold start then has the tabs to go back to.
       initialRouteName: 'Tabs',

@@ -56,3 +56,8 @@ export function useCurrentUser() {
 export function useIsSignedIn() {
   return useSessionStore((session) => session.token !== null);
 }
+
+/** Reports whether the signed-in user has the moderator role. */
+export function useIsModerator() {
+  return useSessionStore((session) => session.user?.role === 'moderator');
+}

@@ -1,8 +1,7 @@
+import { OPEN_STATUSES, TOPIC_ICONS, TOPICS } from '../constants/initiatives';
 import i18n from '../i18n';
 import { countDaysLeft } from './dates';
 import { formatDate, formatDeadline } from './format';
-
-const OPEN_STATUSES = ['collecting', 'threshold_reached'];
 
 /** From this many days before the deadline, a countdown replaces the date. */
 const COUNTDOWN_DAY_COUNT = 60;
@@ -60,4 +59,14 @@ export function formatTimeLeft(initiative, now) {
   return dayCount === 0
     ? i18n.t('initiative.lastDay')
     : i18n.t('initiative.daysLeft', { count: dayCount });
+}
+
+/** Returns an `OptionSheet` option for each topic. */
+export function listTopicOptions() {
+  return TOPICS.map((topic) => ({
+    value: topic,
+    label: i18n.t(`topic.${topic}`),
+    icon: TOPIC_ICONS[topic],
+    tone: topic,
+  }));
 }

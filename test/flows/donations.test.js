@@ -161,6 +161,12 @@ describe('the ledger', () => {
     );
   });
 
+  test('is refused to a citizen', async () => {
+    await renderApp({ user: api.users.create(), url: 'rosini://moderation/donations' });
+
+    expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
+  });
+
   test('reports a failed export', async () => {
     await renderLedger({ exportFile: jest.fn().mockRejectedValue(new Error('HTTP 500')) });
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
-import { identify, press, renderInitiative } from '../jest/actions';
+import { identify, press, pullToRefresh, renderInitiative } from '../jest/actions';
 import { api, openUrl, renderApp } from '../jest/renderApp';
 
 test('a card opens the full text and the timeline', async () => {
@@ -129,4 +130,38 @@ describe('Follow', () => {
 
     await waitFor(() => expect(api.follows.exists(user, initiative)).toBe(true));
   });
+});
+
+test('a link opens on a cold start that is slow to report it', async () => {
+  const initiative = api.initiatives.create();
+  const url = `rosini://i/${initiative.id}`;
+  const getInitialUrl = jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, url)));
+
+  await renderApp();
+
+  expect(await screen.findByText(initiative.problem)).toBeOnTheScreen();
+  getInitialUrl.mockRestore();
+});
+
+test('a failed refresh says why', async () => {
+  await renderInitiative(api.initiatives.create());
+  api.refuse('getInitiative', { status: 429, code: 'rate_limited', message: 'Try later' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Try later')).toBeOnTheScreen();
+});
+
+test('a refresh shows a signature made on another phone', async () => {
+  const user = api.users.create();
+  const initiative = api.initiatives.create();
+  await renderInitiative(initiative, { user });
+  await screen.findByRole('button', { name: 'Sign', disabled: false });
+  api.signatures.create(user, initiative);
+
+  await pullToRefresh();
+
+  expect(await screen.findByRole('button', { name: /^Signed on/ })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { FlatList, RefreshControl } from 'react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
-import { press } from '../jest/actions';
+import { press, pullToRefresh } from '../jest/actions';
 import { api, renderApp } from '../jest/renderApp';
 
 const EMPTY_TEXT = 'No initiatives match these filters.';
@@ -98,7 +98,7 @@ test('pull to refresh shows a newly published initiative', async () => {
   await screen.findByText(EMPTY_TEXT);
   api.initiatives.create({ title: 'Ceļu remonts' });
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
 
   expect(await screen.findByText('Ceļu remonts')).toBeOnTheScreen();
 });

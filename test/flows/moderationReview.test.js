@@ -1,15 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { Keyboard } from 'react-native';
 
 import { toRigaDate } from '../../src/utils/dates';
-import { press } from '../jest/actions';
+import { identify, press, pullToRefresh } from '../jest/actions';
 import {
   createModerator,
   listBodies,
   renderModeratedInitiative,
   renderModeration,
 } from '../jest/moderation';
-import { api, renderApp, setOffline } from '../jest/renderApp';
+import { api, openUrl, renderApp, setOffline } from '../jest/renderApp';
 
 const REMARK = 'Norādi, kurus reisus ieviest.';
 
@@ -184,4 +185,47 @@ test('closing the form asks before discarding a remark', async () => {
   await press('Discard');
 
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
+});
+
+test('a remark outlives an expired token', async () => {
+  await renderModeratedInitiative(api.moderation.createInReview());
+  await typeRemark(REMARK);
+  api.users.revokeTokens();
+  await press('Return to the author');
+
+  await press('Identify yourself');
+  await identify(createModerator());
+
+  await screen.findByRole('button', { name: 'Return to the author' });
+  expect(screen.getByLabelText('Remark to the author')).toHaveDisplayValue(REMARK);
+});
+
+test('a dialog does not cover the screen that a link opens', async () => {
+  await renderModeratedInitiative(api.moderation.createInReview());
+  await press('Approve');
+  await screen.findByRole('button', { name: 'Publish' });
+
+  await openUrl('rosini://how-it-works');
+
+  await waitFor(() => expect(screen.queryByText('Publish')).not.toBeOnTheScreen());
+});
+
+test('a dialog dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderModeratedInitiative(api.moderation.createInReview());
+  await typeRemark(REMARK);
+
+  await press('Close');
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+});
+
+test('a failed refresh of the queue says why', async () => {
+  await renderModeration();
+  await screen.findByText('Nothing to review');
+  api.refuse('listQueue', { status: 429, code: 'rate_limited', message: 'Try later' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Try later')).toBeOnTheScreen();
 });

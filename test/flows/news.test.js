@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderInitiative } from '../jest/actions';
+import { createModerator } from '../jest/moderation';
 import { api, renderApp, waitUntilStored } from '../jest/renderApp';
 
 const NEWS_URL = 'rosini://news';
-
-const createModerator = () => api.users.create({ role: 'moderator' });
 
 async function openComposer(services) {
   await renderApp({ user: createModerator(), url: NEWS_URL, services });

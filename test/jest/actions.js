@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { api, closeAuthBrowser, renderApp, waitForProviderUrl } from './renderApp';
 
@@ -22,4 +23,9 @@ export async function startIdentification(methodName = 'Swedbank') {
 /** On the Identify screen, chooses a method and confirms as `user` on the provider's page. */
 export async function identify(user, methodName) {
   await closeAuthBrowser(api.identity.confirm(await startIdentification(methodName), user));
+}
+
+/** Pulls down the content of the topmost screen, and waits until the refresh ends. */
+export async function pullToRefresh() {
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 }

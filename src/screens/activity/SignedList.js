@@ -5,14 +5,14 @@ import { Divider } from 'react-native-paper';
 import { useSignedInitiatives } from '../../api/signatures';
 import { AppText, Icon, InitiativeCard, QueryList } from '../../components';
 import { formatDate } from '../../utils/format';
-import { ReceiptStub } from '../campaign/ReceiptStub';
+import { ReceiptStrip } from '../campaign/ReceiptStrip';
 import { EmptyActivity } from './EmptyActivity';
 
 function SignedCard({ initiative }) {
   const { t } = useTranslation();
 
   return (
-    <ReceiptStub initiativeId={initiative.id} receiptCode={initiative.receipt_code}>
+    <ReceiptStrip initiativeId={initiative.id} receiptCode={initiative.receipt_code}>
       <InitiativeCard initiative={initiative}>
         <Divider bold />
         <View style={styles.signature}>
@@ -22,7 +22,7 @@ function SignedCard({ initiative }) {
           </AppText>
         </View>
       </InitiativeCard>
-    </ReceiptStub>
+    </ReceiptStrip>
   );
 }
 

@@ -3,17 +3,15 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import QRCode from 'react-native-qrcode-svg';
 
 import { getErrorMessage } from '../../api/ApiError';
 import { useIsOnline } from '../../api/connectivity';
-import { AppText, BottomSheet, Button, ButtonRow, Notice } from '../../components';
-import { QR_CODE_COLORS } from '../../constants/colors';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { AppText, BottomSheet, Button, ButtonRow, Notice, QrCode } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../services/ServicesContext';
 
-const QR_CODE_SIZE = 184;
+const QR_CODE_SIZE = 216;
 
 function ShareActions({ initiative }) {
   const { t } = useTranslation();
@@ -81,19 +79,12 @@ export function ShareSheet({ initiative, visible, onDismiss }) {
       onDismiss={onDismiss}
       footer={<ShareActions initiative={initiative} />}
     >
-      <View
-        accessible
-        role="img"
-        aria-label={t('shareSheet.codeLabel')}
+      <QrCode
+        value={initiative.share_url}
+        size={QR_CODE_SIZE}
+        label={t('shareSheet.codeLabel')}
         style={[styles.code, { borderColor: colors.outline }]}
-      >
-        <QRCode
-          value={initiative.share_url}
-          size={QR_CODE_SIZE}
-          color={QR_CODE_COLORS.foreground}
-          backgroundColor={QR_CODE_COLORS.background}
-        />
-      </View>
+      />
       <View style={styles.caption}>
         <AppText variant="cardTitle" centered>
           {initiative.title}
@@ -107,14 +98,7 @@ export function ShareSheet({ initiative, visible, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  code: {
-    alignSelf: 'center',
-    // The padding is the quiet zone of four modules that scanners need.
-    padding: 20,
-    borderWidth: 1,
-    borderRadius: RADIUS.HERO,
-    backgroundColor: QR_CODE_COLORS.background,
-  },
+  code: { borderWidth: 1 },
   caption: { gap: SPACING.XS },
   actions: { gap: SPACING.SM },
 });

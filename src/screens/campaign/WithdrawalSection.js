@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,6 @@ function hasIdentifiedAgain(user, earlierUser) {
 export function WithdrawalSection({ initiative }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const now = useNow();
   const user = useCurrentUser();
@@ -70,7 +69,7 @@ export function WithdrawalSection({ initiative }) {
       </RowGroup>
       <ConfirmDialog
         destructive
-        visible={isFocused && (isConfirming || hasIdentifiedAgain(user, expiredUser))}
+        visible={isConfirming || hasIdentifiedAgain(user, expiredUser)}
         title={t('withdrawal.confirmTitle')}
         message={t(expiredUser ? 'withdrawal.effect' : 'withdrawal.effectAndIdentification')}
         confirmLabel={t('withdrawal.confirm')}

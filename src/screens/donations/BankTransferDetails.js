@@ -1,16 +1,14 @@
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
-import { AppText, Card, Footnote, Icon, Row, RowGroup } from '../../components';
-import { QR_CODE_COLORS } from '../../constants/colors';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { AppText, Card, Footnote, Icon, QrCode, Row, RowGroup } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { buildEpcPayload, formatIban } from '../../utils/bankTransfer';
 import { formatMoney } from '../../utils/format';
 
-const QR_CODE_SIZE = 168;
+const QR_CODE_SIZE = 200;
 
 function CopyableRow({ label, value, displayValue = value }) {
   const { t } = useTranslation();
@@ -66,15 +64,11 @@ export function BankTransferDetails({ details, amountCents }) {
         )}
       </RowGroup>
       <Card style={styles.qrCard}>
-        <View accessible role="img" aria-label={t('donations.transfer.qrLabel')} style={styles.qr}>
-          <QRCode
-            value={buildEpcPayload(details, amountCents)}
-            ecl="M"
-            size={QR_CODE_SIZE}
-            color={QR_CODE_COLORS.foreground}
-            backgroundColor={QR_CODE_COLORS.background}
-          />
-        </View>
+        <QrCode
+          value={buildEpcPayload(details, amountCents)}
+          size={QR_CODE_SIZE}
+          label={t('donations.transfer.qrLabel')}
+        />
         <AppText variant="caption" color="textSecondary" centered>
           {t('donations.transfer.qrHint')}
         </AppText>
@@ -89,10 +83,4 @@ const styles = StyleSheet.create({
   // A Latvian IBAN then fits one line on a phone 320 points wide.
   value: { fontSize: 15, letterSpacing: -0.3 },
   qrCard: { alignItems: 'center', gap: SPACING.SM },
-  // The padding is the code's quiet zone.
-  qr: {
-    padding: SPACING.LG,
-    borderRadius: RADIUS.CONTROL,
-    backgroundColor: QR_CODE_COLORS.background,
-  },
 });

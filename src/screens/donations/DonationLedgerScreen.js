@@ -15,10 +15,8 @@ import {
   Row,
   RowGroup,
   Screen,
-  SignedOutState,
 } from '../../components';
 import { SIZES, SPACING } from '../../constants/theme';
-import { useIsSignedIn } from '../../stores/sessionStore';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { formatMoney, formatMonth } from '../../utils/format';
 import { TotalCard } from './TotalCard';
@@ -99,7 +97,6 @@ function LedgerContent({ totals, exportingMonth, onExport }) {
 /** The staff's monthly totals of card donations, and the export of the payment ledger. */
 export function DonationLedgerScreen() {
   const { t } = useTranslation();
-  const isSignedIn = useIsSignedIn();
   const totalsQuery = useDonationTotals();
   const ledgerExport = useExportLedger();
   const exportingMonth = ledgerExport.isPending ? ledgerExport.variables : undefined;
@@ -123,24 +120,12 @@ export function DonationLedgerScreen() {
   );
 
   return (
-    <Screen
-      title={t('donations.sectionTitle')}
-      footer={footer}
-      onRefresh={isSignedIn ? totalsQuery.refetch : undefined}
-    >
-      {isSignedIn ? (
-        <QueryContent query={totalsQuery}>
-          {(totals) => (
-            <LedgerContent
-              totals={totals}
-              exportingMonth={exportingMonth}
-              onExport={handleExport}
-            />
-          )}
-        </QueryContent>
-      ) : (
-        <SignedOutState />
-      )}
+    <Screen title={t('donations.sectionTitle')} footer={footer} onRefresh={totalsQuery.refetch}>
+      <QueryContent query={totalsQuery}>
+        {(totals) => (
+          <LedgerContent totals={totals} exportingMonth={exportingMonth} onExport={handleExport} />
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   SignatureProgress,
   Touchable,
 } from '../../components';
+import { OPEN_STATUSES } from '../../constants/initiatives';
 import { SPACING } from '../../constants/theme';
 import { formatDate } from '../../utils/format';
 import { DraftActions } from './DraftActions';
@@ -19,11 +20,9 @@ import { isEditable } from './draftRules';
 import { getSaveState } from './localDraft';
 import { RemarkNotice } from './RemarkNotice';
 
-const COUNTING_STATUSES = ['collecting', 'threshold_reached'];
-
 function PublishedCard({ initiative, onPress }) {
   const { t } = useTranslation();
-  const isCounting = COUNTING_STATUSES.includes(initiative.status);
+  const isCounting = OPEN_STATUSES.includes(initiative.status);
 
   return (
     <Card onPress={onPress}>

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAuthoredInitiative } from '../../api/drafts';
 import { useInitiative } from '../../api/initiatives';
 import {
-  AppText,
   Button,
-  Card,
   InitiativeHeading,
   InitiativeProgress,
   InitiativeText,
-  InitiativeTimeline,
+  InitiativeTimelineCard,
   Notice,
   QueryFallback,
   Screen,
@@ -30,8 +28,6 @@ function PublicShareButton({ initiativeId }) {
 }
 
 function CollectionProgress({ initiative }) {
-  const { t } = useTranslation();
-
   return (
     <>
       {initiative.status !== 'removed' && (
@@ -40,12 +36,7 @@ function CollectionProgress({ initiative }) {
           <AuthorMomentumCard initiativeId={initiative.id} />
         </>
       )}
-      <Card>
-        <AppText variant="cardTitle" role="heading">
-          {t('timeline.title')}
-        </AppText>
-        <InitiativeTimeline initiative={initiative} />
-      </Card>
+      <InitiativeTimelineCard initiative={initiative} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function isTooLong(field, text) {
 export function getLengthError(field, text) {
   const { min, max } = TEXT_LIMITS[field];
   if (isTooLong(field, text)) {
-    return i18n.t('drafts.errors.tooLong', { limit: max });
+    return i18n.t('errors.tooLong', { limit: max });
   }
   return countCharacters(text) < min ? i18n.t('drafts.errors.tooShort', { limit: min }) : null;
 }

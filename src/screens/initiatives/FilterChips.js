@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Chip, ChipRow, OptionSheet } from '../../components';
-import { TOPIC_ICONS, TOPICS } from '../../constants/initiatives';
+import { listTopicOptions } from '../../utils/initiatives';
 import { DEFAULT_FILTERS, SORT_ICONS, STATUS_FILTERS } from './filters';
 import { TargetFilterSheet } from './TargetFilterSheet';
 
@@ -16,12 +16,7 @@ function createOptions(t) {
     })),
     topic: [
       { value: null, label: t('filters.allTopics'), icon: 'view-grid-outline' },
-      ...TOPICS.map((topic) => ({
-        value: topic,
-        label: t(`topic.${topic}`),
-        icon: TOPIC_ICONS[topic],
-        tone: topic,
-      })),
+      ...listTopicOptions(),
     ],
     sort: Object.entries(SORT_ICONS).map(([sort, icon]) => ({
       value: sort,

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrefetchDailyCounts } from '../../api/campaign';
 import { useCachedInitiativeSummary, useInitiative } from '../../api/initiatives';
+import { newsKeys } from '../../api/news';
 import { initiativeKeys } from '../../api/queryKeys';
 import { useSigningStatus } from '../../api/signatures';
 import {
-  AppText,
-  Card,
   EmptyState,
   InitiativeHeading,
   InitiativeText,
-  InitiativeTimeline,
+  InitiativeTimelineCard,
   ListSkeleton,
   QueryFallback,
   Screen,
@@ -19,9 +18,9 @@ import {
 import { AuthorMomentumCard } from '../campaign/AuthorMomentumCard';
 import { LiveProgress } from '../campaign/LiveProgress';
 import { ShareButton } from '../campaign/ShareButton';
-import { ModerateButton } from '../moderation/ModerateButton';
 import { SignatureChart } from '../campaign/SignatureChart';
 import { VerificationSection } from '../campaign/VerificationSection';
+import { ModerateButton } from '../moderation/ModerateButton';
 import { InitiativeNewsSection } from '../news/InitiativeNewsSection';
 import { SignButton } from '../signing/SignButton';
 import { FollowButton } from './FollowButton';
@@ -33,14 +32,7 @@ function InitiativeBody({ initiative }) {
     [note, digest && t('campaign.listDigest', { digest })].filter(Boolean).join('\n');
   // After the hand-over, readers come for the outcome, so it precedes the text.
   const isSubmitted = initiative.submitted_at !== null;
-  const timelineCard = (
-    <Card>
-      <AppText variant="cardTitle" role="heading">
-        {t('timeline.title')}
-      </AppText>
-      <InitiativeTimeline initiative={initiative} getNote={getEventNote} />
-    </Card>
-  );
+  const timelineCard = <InitiativeTimelineCard initiative={initiative} getNote={getEventNote} />;
 
   return (
     <>
@@ -77,6 +69,14 @@ export function InitiativeDetailScreen({ route }) {
   // A list's summary fills the top of the screen while the text loads, and offline.
   const initiative = detail ?? summary;
 
+  /** Refetches all that the screen shows, and resolves to the detail's result. */
+  function refetchScreen() {
+    queryClient.invalidateQueries({ queryKey: initiativeKeys.dailyCounts(initiativeId) });
+    queryClient.invalidateQueries({ queryKey: initiativeKeys.signingStatus(initiativeId) });
+    queryClient.invalidateQueries({ queryKey: newsKeys.list({ initiative_id: initiativeId }) });
+    return detailQuery.refetch();
+  }
+
   if (detail?.status === 'removed') {
     return (
       <Screen>
@@ -102,9 +102,7 @@ export function InitiativeDetailScreen({ route }) {
         </>
       }
       footer={<SignButton initiative={initiative} />}
-      onRefresh={() =>
-        queryClient.refetchQueries({ queryKey: initiativeKeys.detail(initiativeId) })
-      }
+      onRefresh={refetchScreen}
     >
       <InitiativeHeading initiative={initiative} />
       <LiveProgress initiative={initiative}>

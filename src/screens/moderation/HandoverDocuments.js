@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/connectivity';
 import { useExportHandoverDocument } from '../../api/moderation';
 import { Button, Footnote, Icon, ListRow, Notice, RowGroup } from '../../components';
-import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { countSigningMinutesLeft } from '../signing/signingRules';
+import { useSigningMinutesLeft } from '../signing/useSigningMinutesLeft';
 
-const COUNTDOWN_INTERVAL_MS = 10_000;
 const FILE_NAME_ID_LENGTH = 8;
 
 const DOCUMENTS = [
@@ -34,7 +32,7 @@ export function HandoverDocuments({ initiative }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const user = useCurrentUser();
-  const needsIdentification = countSigningMinutesLeft(user, useNow(COUNTDOWN_INTERVAL_MS)) === 0;
+  const needsIdentification = useSigningMinutesLeft(user) === 0;
   const documentExport = useExportHandoverDocument(initiative.id);
 
   function openIdentify() {

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AppText,
   Card,
   IconButton,
   InitiativeHeading,
   InitiativeProgress,
   InitiativeText,
-  InitiativeTimeline,
+  InitiativeTimelineCard,
   ListRow,
   Notice,
   OnlineButton,
@@ -73,12 +72,7 @@ export function InitiativeManagement({ initiative, onRefresh }) {
           ))}
         </RowGroup>
       )}
-      <Card>
-        <AppText variant="cardTitle" role="heading">
-          {t('timeline.title')}
-        </AppText>
-        <InitiativeTimeline initiative={initiative} />
-      </Card>
+      <InitiativeTimelineCard initiative={initiative} />
       <Card>
         <InitiativeText initiative={initiative} />
       </Card>

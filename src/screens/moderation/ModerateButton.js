@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsModerator } from '../../api/moderation';
 import { IconButton } from '../../components';
+import { useIsModerator } from '../../stores/sessionStore';
 
 /** The header button from a public initiative to its moderation. It renders nothing for other roles. */
 export function ModerateButton({ initiativeId }) {

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsModerator, useQueueCounts } from '../../api/moderation';
+import { useQueueCounts } from '../../api/moderation';
 import { Badge, ListRow, RowGroup } from '../../components';
+import { useIsModerator } from '../../stores/sessionStore';
 
 /** The Profile row that opens the moderation section. It renders nothing for other roles. */
 export function ModerationEntry() {

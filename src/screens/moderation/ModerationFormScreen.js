@@ -15,19 +15,22 @@ const FORMS = {
   removal: RemovalForm,
 };
 
-/** Keeps the initiative as it was when the form opened, so a decision names the revision that was read. */
-function FormForSnapshot({ formName, initiative }) {
-  const [snapshot] = useState(initiative);
-  const Form = FORMS[formName];
-  return <Form initiative={snapshot} />;
-}
-
+/**
+ * Params: `initiativeId` and `formName`. The form keeps the initiative as it was when the form opened,
+ * so a decision names the revision that was read, and the typed text outlives an expired token.
+ */
 export function ModerationFormScreen({ route }) {
   const { initiativeId, formName } = route.params;
   const detailQuery = useModeratedInitiative(initiativeId);
+  const [snapshot, setSnapshot] = useState(null);
+  const Form = FORMS[formName];
 
-  return detailQuery.data ? (
-    <FormForSnapshot formName={formName} initiative={detailQuery.data} />
+  if (!snapshot && detailQuery.data) {
+    setSnapshot(detailQuery.data);
+  }
+
+  return snapshot ? (
+    <Form initiative={snapshot} />
   ) : (
     <Screen leading="close">
       <QueryFallback query={detailQuery} />

@@ -16,7 +16,11 @@ export function ModerationScreen({ navigation }) {
   const [status, setStatus] = useState('in_review');
   const countsQuery = useQueueCounts();
   const queueQuery = useQueue(status);
-  const refetch = () => Promise.all([queueQuery.refetch(), countsQuery.refetch()]);
+
+  function refetch() {
+    countsQuery.refetch();
+    return queueQuery.refetch();
+  }
 
   const segments = QUEUE_STATUSES.map((value) => {
     const name = t(`moderation.queue.${value}.name`);

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInitiativeList } from '../../api/initiatives';
+import { useInitiativeSearch } from '../../api/initiatives';
 import { EmptyState, InitiativeCard, QueryList, Screen, SearchField } from '../../components';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 /** Finds a published initiative in any status, and opens its moderation. */
 export function ModerationSearchScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const listQuery = useInitiativeList({ status: 'all', sort: 'newest', search: search || null });
+  const listQuery = useInitiativeSearch(searchText);
 
   return (
     <Screen title={t('moderation.search.title')} scrollable={false}>

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, OptionSheet, RowGroup } from '../../components';
-import { TOPIC_ICONS, TOPICS } from '../../constants/initiatives';
+import { TOPIC_ICONS } from '../../constants/initiatives';
+import { listTopicOptions } from '../../utils/initiatives';
 import { DateRow } from './DateRow';
 import { addToDate, DEFAULT_COLLECTION_MONTHS, MAX_COLLECTION_MONTHS } from './moderationRules';
 
@@ -38,12 +39,7 @@ export function PublicationTerms({ terms, today, onChange }) {
       <OptionSheet
         visible={isTopicSheetVisible}
         title={t('moderation.review.topic')}
-        options={TOPICS.map((topic) => ({
-          value: topic,
-          label: t(`topic.${topic}`),
-          icon: TOPIC_ICONS[topic],
-          tone: topic,
-        }))}
+        options={listTopicOptions()}
         value={terms.topic}
         onSelect={(topic) => onChange({ ...terms, topic })}
         onDismiss={() => setIsTopicSheetVisible(false)}

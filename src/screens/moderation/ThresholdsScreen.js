@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useMunicipalities } from '../../api/platform';
 import {
-  EmptyState,
   Footnote,
   ListRow,
   ListSkeleton,
+  NoMunicipalityFound,
   QueryContent,
   RowGroup,
   Screen,
@@ -19,13 +19,7 @@ function MunicipalityRows({ municipalities, onPress }) {
   const { t } = useTranslation();
 
   if (municipalities.length === 0) {
-    return (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('municipalityPicker.emptyTitle')}
-        message={t('municipalityPicker.emptyMessage')}
-      />
-    );
+    return <NoMunicipalityFound />;
   }
   return (
     <RowGroup>

@@ -1,8 +1,5 @@
 import dayjs from 'dayjs';
 
-import i18n from '../../i18n';
-import { countCharacters } from '../../utils/text';
-
 export const DEFAULT_COLLECTION_MONTHS = 12;
 export const MAX_COLLECTION_MONTHS = 60;
 export const MAX_REMARK_LENGTH = 2000;
@@ -24,19 +21,6 @@ export function listFormNames(initiative) {
 /** Moves a `YYYY-MM-DD` date by `count` units, to the month's last day if that month is too short. */
 export function addToDate(date, count, unit) {
   return dayjs(date).add(count, unit).format('YYYY-MM-DD');
-}
-
-/** Returns the react-hook-form rules of a text field. It is required if `requiredMessage` is given. */
-export function createTextRules(maxLength, requiredMessage) {
-  return {
-    validate(text) {
-      const characterCount = countCharacters(text);
-      if (characterCount > maxLength) {
-        return i18n.t('moderation.form.tooLong', { limit: maxLength });
-      }
-      return characterCount === 0 ? requiredMessage : undefined;
-    },
-  };
 }
 
 /** Reads a threshold such as `2000`, `2 000` or `2,000`. Returns null for anything else or out of range. */

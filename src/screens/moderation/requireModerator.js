@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsModerator } from '../../api/moderation';
 import { EmptyState, Screen, SignedOutState } from '../../components';
-import { useIsSignedIn } from '../../stores/sessionStore';
+import { useIsModerator, useIsSignedIn } from '../../stores/sessionStore';
 
 function AccessDeniedScreen() {
   const { t } = useTranslation();

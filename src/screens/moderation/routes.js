@@ -13,7 +13,8 @@ export const screens = [
     component: requireModerator(ModerationInitiativeScreen),
     path: 'moderation/initiatives/:initiativeId',
   },
-  { name: 'ModerationForm', component: requireModerator(ModerationFormScreen), isModal: true },
+  // No link opens a form, and `requireModerator` would discard its text when the token expires.
+  { name: 'ModerationForm', component: ModerationFormScreen, isModal: true },
   { name: 'ModerationSearch', component: requireModerator(ModerationSearchScreen) },
   { name: 'Thresholds', component: requireModerator(ThresholdsScreen) },
   { name: 'AuditLog', component: requireModerator(AuditLogScreen) },

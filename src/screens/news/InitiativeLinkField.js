@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useInitiativeList } from '../../api/initiatives';
+import { useInitiativeSearch } from '../../api/initiatives';
 import {
   BottomSheet,
   EmptyState,
@@ -13,14 +13,12 @@ import {
   SearchField,
 } from '../../components';
 import { SPACING } from '../../constants/theme';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatTarget } from '../../utils/initiatives';
 
 function InitiativeOptions({ selectedId, onSelect }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const initiativesQuery = useInitiativeList({ status: 'all', sort: 'newest', search });
+  const initiativesQuery = useInitiativeSearch(searchText);
 
   return (
     <>

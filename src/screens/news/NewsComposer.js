@@ -3,37 +3,24 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/ApiError';
 import { useSaveNewsItem, useUploadNewsImage } from '../../api/news';
-import { Button, ConfirmDialog, Notice, OnlineButton, Screen } from '../../components';
-import { useIsSignedIn } from '../../stores/sessionStore';
+import { Button, DiscardDialog, FormFooter, Screen } from '../../components';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { NewsArticle } from './NewsArticle';
 import { NewsFields } from './NewsFields';
 
 function SaveFooter({ item, isPublished, save }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
   const { id, title, body, image_id, initiative_id } = item;
-  const [fieldMessage] = Object.values(save.error?.fields ?? {});
 
-  // A token can expire while the moderator writes. Identify returns here, with the text intact.
-  if (!isSignedIn) {
-    return <Button label={t('common.identify')} onPress={() => navigation.navigate('Identify')} />;
-  }
   return (
-    <>
-      {save.isError && (
-        <Notice tone="error" message={fieldMessage ?? getErrorMessage(save.error)} />
-      )}
-      <OnlineButton
-        label={t(isPublished ? 'news.saveChanges' : 'news.publish')}
-        note={t(isPublished ? 'news.editNote' : 'news.publishNote')}
-        loading={save.isPending}
-        onPress={() => save.mutate({ id, title, body, image_id, initiative_id })}
-      />
-    </>
+    <FormFooter
+      error={save.error}
+      label={t(isPublished ? 'news.saveChanges' : 'news.publish')}
+      note={t(isPublished ? 'news.editNote' : 'news.publishNote')}
+      loading={save.isPending}
+      onPress={() => save.mutate({ id, title, body, image_id, initiative_id })}
+    />
   );
 }
 
@@ -46,15 +33,8 @@ export function NewsComposer({ initialItem, isPublished }) {
   const upload = useUploadNewsImage();
   const save = useSaveNewsItem({ isPublished });
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove((form.formState.isDirty || isPreviewing) && !save.isSuccess, ({ data }) => {
-    if (isPreviewing) {
-      setIsPreviewing(false);
-    } else {
-      setBlockedAction(data.action);
-    }
-  });
+  usePreventRemove(isPreviewing && !save.isSuccess, () => setIsPreviewing(false));
 
   useEffect(() => {
     if (save.isSuccess) {
@@ -87,16 +67,7 @@ export function NewsComposer({ initialItem, isPublished }) {
       }
     >
       <NewsFields form={form} item={item} upload={upload} />
-      <ConfirmDialog
-        visible={blockedAction !== null}
-        destructive
-        title={t('news.discardTitle')}
-        message={t('news.discardMessage')}
-        confirmLabel={t('news.discardConfirm')}
-        cancelLabel={t('news.keepWriting')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onDismiss={() => setBlockedAction(null)}
-      />
+      <DiscardDialog isActive={form.formState.isDirty && !save.isSuccess} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/ApiError';
 import { useDeleteNewsItem, useNewsItem } from '../../api/news';
 import { ConfirmDialog, IconButton, QueryContent, Screen } from '../../components';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsModerator } from '../../stores/sessionStore';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { NewsArticle } from './NewsArticle';
 
@@ -55,7 +55,7 @@ function ModeratorActions({ newsId }) {
 export function NewsDetailScreen({ navigation, route }) {
   const { newsId } = route.params;
   const itemQuery = useNewsItem(newsId);
-  const isModerator = useCurrentUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components';
 import { MAX_NEWS_BODY_LENGTH, MAX_NEWS_TITLE_LENGTH } from '../../constants/news';
-import { countCharacters } from '../../utils/text';
+import { createTextRules } from '../../utils/textRules';
 import { CoverField } from './CoverField';
 import { InitiativeLinkField } from './InitiativeLinkField';
 
@@ -11,12 +11,8 @@ export function NewsFields({ form, item, upload }) {
   const { t } = useTranslation();
 
   function getTextFieldProps(name, characterLimit) {
-    const validate = (value) => {
-      const characterCount = countCharacters(value);
-      if (characterCount === 0) return t('news.required');
-      return characterCount <= characterLimit || t('news.tooLong', { limit: characterLimit });
-    };
-    return { control: form.control, name, characterLimit, rules: { validate } };
+    const rules = createTextRules(characterLimit, t('news.required'));
+    return { control: form.control, name, characterLimit, rules };
   }
 
   function setValues(values) {

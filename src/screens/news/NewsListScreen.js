@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNewsList } from '../../api/news';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton, QueryList } from '../../components';
-import { useCurrentUser } from '../../stores/sessionStore';
+import { useIsModerator } from '../../stores/sessionStore';
 import { LeadNewsCard, NewsCard } from './NewsCards';
 
 function renderNewsItem({ item, index }) {
@@ -13,7 +13,7 @@ function renderNewsItem({ item, index }) {
 export function NewsListScreen({ navigation }) {
   const { t } = useTranslation();
   const newsQuery = useNewsList();
-  const isModerator = useCurrentUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
 
   return (
     <View style={styles.screen}>

@@ -11,12 +11,10 @@ import {
   RowGroup,
   Screen,
 } from '../../components';
-import { useNow } from '../../hooks/useNow';
 import { InitiativeTitleCard } from './InitiativeTitleCard';
 import { SignerSummary } from './SignerSummary';
-import { countSigningMinutesLeft, getRequirements, getStatementNames } from './signingRules';
-
-const COUNTDOWN_INTERVAL_MS = 10_000;
+import { getRequirements, getStatementNames } from './signingRules';
+import { useSigningMinutesLeft } from './useSigningMinutesLeft';
 
 /** Sign confirm for a user who can sign. `onConfirm` receives the affirmations. */
 export function SignForm({ initiative, user, requiredAffirmations, isSigning, error, onConfirm }) {
@@ -24,7 +22,7 @@ export function SignForm({ initiative, user, requiredAffirmations, isSigning, er
   const scrollRef = useRef(null);
   const [checkedByName, setCheckedByName] = useState({});
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
-  const minutesLeft = countSigningMinutesLeft(user, useNow(COUNTDOWN_INTERVAL_MS));
+  const minutesLeft = useSigningMinutesLeft(user);
 
   const statementNames = getStatementNames(requiredAffirmations);
   const areAllChecked = statementNames.every((name) => checkedByName[name]);

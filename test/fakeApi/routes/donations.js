@@ -73,13 +73,17 @@ export default function registerDonations(api) {
   );
 
   api.handle('getDonationSummary', ({ user }) => {
-    const owned = listOwned(user);
-    const monthly = owned.find(({ kind, status }) => kind === 'monthly' && status !== 'failed');
-    const paid = owned.filter(({ payments }) => payments[0].status === 'succeeded');
+    const userDonations = listOwned(user);
+    const monthly = userDonations.find(
+      ({ kind, status }) => kind === 'monthly' && status !== 'failed',
+    );
+    const paidDonations = userDonations.filter(
+      ({ payments }) => payments[0].status === 'succeeded',
+    );
     return {
       monthly: monthly ? toDonation(monthly) : null,
-      donation_count: owned.length,
-      total_cents: paid.reduce((sum, donation) => sum + donation.amount_cents, 0),
+      donation_count: userDonations.length,
+      total_cents: paidDonations.reduce((sum, donation) => sum + donation.amount_cents, 0),
     };
   });
 

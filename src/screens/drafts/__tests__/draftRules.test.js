@@ -34,7 +34,7 @@ test('cleanInput removes NUL and keeps the paragraphs of a problem', () => {
 });
 
 test('isSameContent ignores what the server normalizes', () => {
-  const typed = { ...CONTENT, problem: ' a\u0304\r\nb ' };
+  const typedContent = { ...CONTENT, problem: ' a\u0304\r\nb ' };
 
-  expect(isSameContent(typed, { ...CONTENT, problem: 'ā\nb' })).toBe(true);
+  expect(isSameContent(typedContent, { ...CONTENT, problem: 'ā\nb' })).toBe(true);
 });

@@ -1,32 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage } from '../../../api/ApiError';
 import { useModerationAction } from '../../../api/moderation';
-import { AppText, ConfirmDialog, Notice, OnlineButton, Screen } from '../../../components';
+import { AppText, ConfirmDialog, DiscardDialog, FormFooter, Screen } from '../../../components';
 import { showSnackbar } from '../../../stores/snackbarStore';
-
-/** Asks before the user leaves the screen while `isActive`. */
-function DiscardDialog({ isActive }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
-
-  return (
-    <ConfirmDialog
-      visible={blockedAction !== null}
-      title={t('moderation.form.discardTitle')}
-      message={t('moderation.form.discardMessage')}
-      confirmLabel={t('moderation.form.discard')}
-      destructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onDismiss={() => setBlockedAction(null)}
-    />
-  );
-}
 
 /**
  * The screen around the fields of a moderator's action. It confirms, sends, and closes on success.
@@ -75,20 +54,13 @@ export function ActionForm({
   }
 
   const footer = (
-    <>
-      {error && (
-        <Notice
-          tone="error"
-          message={Object.values(error.fields ?? {})[0] ?? getErrorMessage(error)}
-        />
-      )}
-      <OnlineButton
-        variant={destructive ? 'destructive' : 'primary'}
-        label={t(`moderation.${name}.submit`)}
-        loading={isPending}
-        onPress={form.handleSubmit(handleValidSubmit)}
-      />
-    </>
+    <FormFooter
+      error={error}
+      variant={destructive ? 'destructive' : 'primary'}
+      label={t(`moderation.${name}.submit`)}
+      loading={isPending}
+      onPress={form.handleSubmit(handleValidSubmit)}
+    />
   );
 
   return (

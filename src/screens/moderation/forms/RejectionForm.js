@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, FormTextField, SectionLabel } from '../../../components';
 import { SPACING } from '../../../constants/theme';
-import { createTextRules, MAX_REMARK_LENGTH } from '../moderationRules';
+import { createTextRules } from '../../../utils/textRules';
+import { MAX_REMARK_LENGTH } from '../moderationRules';
 import { ActionForm } from './ActionForm';
 
 const REASON_NAMES = [

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField, RowGroup } from '../../../components';
+import { createTextRules } from '../../../utils/textRules';
 import { DateRow } from '../DateRow';
-import { createTextRules, MAX_PUBLIC_NOTE_LENGTH } from '../moderationRules';
+import { MAX_PUBLIC_NOTE_LENGTH } from '../moderationRules';
 
 /** A `DateRow` bound to the react-hook-form field `name`. */
 export function DateField({ control, name, ...dateRowProps }) {

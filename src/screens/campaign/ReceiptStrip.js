@@ -10,7 +10,7 @@ import { RADIUS, SIZES, SPACING } from '../../constants/theme';
  * Attaches a strip with the receipt code under the card in `children`. The strip opens the Receipt
  * screen, and is outside the card because a screen reader cannot reach a button inside a button.
  */
-export function ReceiptStub({ initiativeId, receiptCode, children }) {
+export function ReceiptStrip({ initiativeId, receiptCode, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();

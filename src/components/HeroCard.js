@@ -14,7 +14,7 @@ const COLUMN_OPACITIES = [0, 0, 0.02, 0.045, 0.075, 0.11, 0.15];
 const VIEW_BOX = `0 0 ${CELL_SIZE * COLUMN_OPACITIES.length - 80} 480`;
 
 /** A pattern of stars that fills its parent and fades towards the left. */
-export const Ornament = memo(function Ornament() {
+const Ornament = memo(function Ornament() {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.ornament]}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMaxYMid slice">
