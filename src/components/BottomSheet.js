@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../constants/theme';
+import { RADIUS, SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -31,7 +31,7 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
       style={[
         styles.panel,
         !scrollable && styles.fill,
-        { marginTop: insets.top + SPACING.XXL, paddingBottom: insets.bottom },
+        { marginTop: insets.top + SIZES.HEADER, paddingBottom: insets.bottom },
         { backgroundColor: colors.surface },
         slideStyle,
       ]}

@@ -20,9 +20,17 @@ const TONE_ICONS = {
  * @param {object} props
  * @param {keyof typeof TONE_ICONS} [props.tone]
  * @param {string | null} [props.icon] Replaces the tone's icon; null hides it.
- * @param {import('react').ReactNode} [props.children] Shown under the text, such as a button.
+ * @param {import('react').ReactNode} [props.children] Shown under the text.
+ * @param {import('react').ReactNode} [props.action] A button, shown across the banner's bottom.
  */
-export function Notice({ tone = 'info', title, message, icon = TONE_ICONS[tone], children }) {
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  icon = TONE_ICONS[tone],
+  action,
+  children,
+}) {
   const { colors } = useTheme();
   const isError = tone === 'error';
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
@@ -32,20 +40,23 @@ export function Notice({ tone = 'info', title, message, icon = TONE_ICONS[tone],
       role={isError ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
     >
-      {icon && <Icon name={icon} color={tone} />}
-      <View style={styles.content}>
-        {title ? (
-          <AppText variant="label" color={tone}>
-            {title}
-          </AppText>
-        ) : null}
-        {message ? (
-          <AppText variant="bodySmall" color={isError ? 'error' : 'text'}>
-            {message}
-          </AppText>
-        ) : null}
-        {children}
+      <View style={styles.body}>
+        {icon && <Icon name={icon} color={tone} />}
+        <View style={styles.content}>
+          {title ? (
+            <AppText variant="label" color={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="bodySmall" color={isError ? 'error' : 'text'}>
+              {message}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
       </View>
+      {action}
     </View>
   );
 }
@@ -68,7 +79,8 @@ export function Footnote({ icon, centered = false, children }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: SPACING.SM, padding: 14, borderRadius: RADIUS.CONTROL },
+  notice: { gap: SPACING.MD, padding: 14, borderRadius: RADIUS.CONTROL },
+  body: { flexDirection: 'row', gap: SPACING.SM },
   content: { flex: 1, gap: SPACING.XS },
   footnote: { flexDirection: 'row', gap: SPACING.SM, paddingHorizontal: SPACING.XS },
   centered: { justifyContent: 'center' },

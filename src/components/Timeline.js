@@ -29,8 +29,8 @@ function StepMarker({ state }) {
  * A vertical sequence of steps.
  *
  * @param {object} props
- * @param {{label: string, detail?: string, note?: string, state: 'done' | 'stopped' | 'pending'}[]} props.steps
- *   `detail` stands beside the label and `note` under it.
+ * @param {{label: string, detail?: string, note?: string, footnote?: string, state: 'done' | 'stopped' | 'pending'}[]} props.steps
+ *   `detail` stands beside the label and `note` under it, followed by `footnote` in small print.
  */
 export function Timeline({ steps }) {
   const { colors } = useTheme();
@@ -62,6 +62,11 @@ export function Timeline({ steps }) {
               {step.note ? (
                 <AppText variant="bodySmall" color="textSecondary" selectable>
                   {step.note}
+                </AppText>
+              ) : null}
+              {step.footnote ? (
+                <AppText variant="tab" color="textSecondary" selectable>
+                  {step.footnote}
                 </AppText>
               ) : null}
             </View>

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { toLatvianVocative } from '../utils/text';
 import en from './en.json';
 import lv from './lv.json';
 
@@ -26,5 +27,7 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show the entities.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter.add('vocative', toLatvianVocative);
 
 export default i18n;

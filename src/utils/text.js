@@ -28,6 +28,11 @@ export function getFirstName(fullName) {
   return fullName.trim().split(/\s+/)[0];
 }
 
+/** Returns the form in which Latvian addresses a person: `Jānis` becomes `Jāni`, and `Anna` stays. */
+export function toLatvianVocative(firstName) {
+  return firstName.replace(/[sš]$/, '');
+}
+
 /** Returns the upper-case first letters of the first and last word of `fullName`. */
 export function getInitials(fullName) {
   const [firstWord, ...otherWords] = fullName.trim().split(/\s+/);

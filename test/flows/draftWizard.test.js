@@ -164,10 +164,11 @@ describe('the preview', () => {
     expect(screen.getByText(SOLUTION)).toBeOnTheScreen();
   });
 
-  test('replaces Submit with “Needs connection” offline', async () => {
+  test('disables Submit with “Needs connection” offline', async () => {
     await setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   });
 
   test('keeps the text and shows the reason when the submission fails', async () => {

@@ -32,4 +32,4 @@ export const AGED_17 = createCitizen('Elza Kalniņa', 17);
 export const AGED_15 = createCitizen('Roberts Liepa', 15);
 /** A new-format code holds no birth date, so this person affirms both age and citizenship. */
 export const NEW_FORMAT_CODE_HOLDER = { personal_code: '320000-12340', full_name: 'Līga Krūmiņa' };
-export const MODERATOR = { personal_code: '150385-12346', full_name: 'Ilze Vītola' };
+export const MODERATOR = { personal_code: '150385-12346', full_name: 'Ilze Kalniņa' };

@@ -26,7 +26,7 @@ export function InitiativeProgress({ initiative, trailing, children }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.line}>
+      <View style={styles.countLine}>
         <View accessible style={styles.count}>
           <AppText variant="display">{formatNumber(initiative.signature_count)}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -63,8 +63,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.SM,
   },
+  countLine: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.SM },
   count: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components';
 
-/** A row that shows the user's receipt code and opens the Receipt screen. */
+/** A row that opens the Receipt screen. It shows `receiptCode`, or a hint without one. */
 export function ReceiptRow({ initiativeId, receiptCode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export function ReceiptRow({ initiativeId, receiptCode }) {
       icon="receipt-text-check-outline"
       tone="success"
       title={t('receipt.title')}
-      subtitle={[receiptCode, t('receipt.rowHint')].filter(Boolean).join('\n')}
+      subtitle={receiptCode ?? t('receipt.rowHint')}
       onPress={() => navigation.navigate('Receipt', { initiativeId })}
     />
   );

@@ -23,7 +23,7 @@ export function VerificationSection({ initiativeId }) {
 
   return (
     <RowGroup title={t('campaign.verificationTitle')}>
-      {receiptCode && <ReceiptRow initiativeId={initiativeId} receiptCode={receiptCode} />}
+      {receiptCode && <ReceiptRow initiativeId={initiativeId} />}
       <ListRow
         role="link"
         icon="format-list-checks"

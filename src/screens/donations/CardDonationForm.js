@@ -38,16 +38,14 @@ function OutcomeNotice({ outcome }) {
   );
 }
 
-function MonthlyNote({ runningMonthly }) {
+function RunningMonthlyNotice({ donation }) {
   const { t } = useTranslation();
 
-  return runningMonthly ? (
+  return (
     <Notice
-      title={t('donations.alreadyMonthlyTitle', { amount: formatDonationAmount(runningMonthly) })}
+      title={t('donations.alreadyMonthlyTitle', { amount: formatDonationAmount(donation) })}
       message={t('donations.alreadyMonthlyMessage')}
     />
-  ) : (
-    <Footnote icon="calendar-sync-outline">{t('donations.monthlyTerms')}</Footnote>
   );
 }
 
@@ -89,6 +87,9 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
     }
   }
 
+  // On a small phone the error is below the fold.
+  const scrollToAmountError = () => scrollRef.current?.scrollToEnd();
+
   const donateLabel = amountCents
     ? t('donations.donateAmount', {
         amount: formatDonationAmount({ kind: values.kind, amount_cents: amountCents }),
@@ -101,7 +102,7 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
       noteIcon={needsIdentification ? undefined : 'lock-outline'}
       loading={isSheetOpen}
       disabled={isMonthly && Boolean(runningMonthly)}
-      onPress={handleSubmit(handleValidSubmit)}
+      onPress={() => handleSubmit(handleValidSubmit, scrollToAmountError)()}
     />
   );
 
@@ -113,6 +114,7 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
         value={values.kind}
         onChange={(kind) => setValue('kind', kind)}
       />
+      {isMonthly && runningMonthly && <RunningMonthlyNotice donation={runningMonthly} />}
       <PresetAmounts
         selectedCents={values.customAmount.trim() ? null : values.presetCents}
         onSelect={handlePresetSelect}
@@ -133,7 +135,9 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
           <OutcomeNotice outcome={outcome} />
         </View>
       )}
-      {isMonthly && <MonthlyNote runningMonthly={runningMonthly} />}
+      {isMonthly && !runningMonthly && (
+        <Footnote icon="calendar-sync-outline">{t('donations.monthlyTerms')}</Footnote>
+      )}
       {offersTransfer && (
         <RowGroup>
           <ListRow

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,7 @@ import { DEFAULT_FORM_VALUES } from './donationRules';
 
 function TransferOnlyContent({ bankTransfer }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return bankTransfer ? (
     <>
@@ -24,6 +26,10 @@ function TransferOnlyContent({ bankTransfer }) {
       icon="heart-outline"
       title={t('donations.unavailableTitle')}
       message={t('donations.unavailableMessage')}
+      action={{
+        label: t('activity.browse'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Initiatives' }),
+      }}
     />
   );
 }

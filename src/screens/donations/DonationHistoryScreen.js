@@ -74,7 +74,7 @@ export function DonationHistoryScreen({ navigation }) {
       icon="heart-outline"
       title={t('donations.history.emptyTitle')}
       message={t('donations.history.emptyMessage')}
-      action={{ label: t('donations.supportTitle'), onPress: () => navigation.navigate('Donate') }}
+      action={{ label: t('common.donate'), onPress: () => navigation.navigate('Donate') }}
     />
   );
 

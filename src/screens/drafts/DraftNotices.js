@@ -14,14 +14,15 @@ export function DraftNotices({ draft }) {
           icon="content-copy"
           title={t('drafts.conflict.title')}
           message={t('drafts.conflict.message')}
-        >
-          <Button
-            variant="outline"
-            compact
-            label={t('drafts.conflict.dismiss')}
-            onPress={() => updateDraft(draft.key, { isConflictCopy: false })}
-          />
-        </Notice>
+          action={
+            <Button
+              variant="outline"
+              compact
+              label={t('drafts.conflict.dismiss')}
+              onPress={() => updateDraft(draft.key, { isConflictCopy: false })}
+            />
+          }
+        />
       )}
       {draft.refusalMessage && (
         <Notice tone="warning" title={t('drafts.refusedTitle')} message={draft.refusalMessage} />

@@ -10,6 +10,7 @@ import {
   Button,
   ButtonRow,
   FieldError,
+  Footnote,
   Notice,
   Screen,
   StepProgress,
@@ -77,12 +78,13 @@ function SubmitFooter({ editor, steps }) {
           onPress={steps.showPreviousStep}
         />
         <Button
-          label={isOnline ? submitLabel : t('common.needsConnection')}
+          label={submitLabel}
           disabled={!isOnline || isReplyTooLong}
           loading={submission.isPending}
           onPress={handleSubmitPress}
         />
       </ButtonRow>
+      {!isOnline && <Footnote centered>{t('common.needsConnection')}</Footnote>}
     </>
   );
 }

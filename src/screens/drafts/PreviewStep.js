@@ -7,7 +7,6 @@ import {
   AppText,
   Badge,
   Button,
-  ButtonRow,
   Footnote,
   InitiativeHeading,
   InitiativeProgress,
@@ -58,7 +57,7 @@ export function PreviewStep({ editor, onEditStep }) {
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.editButtons}>
         {EDITABLE_STEPS.map((step) => (
           <Button
             variant="outline"
@@ -68,20 +67,17 @@ export function PreviewStep({ editor, onEditStep }) {
             label={t(`drafts.steps.${step}.name`)}
             aria-label={t('drafts.editStep', { name: t(`drafts.steps.${step}.name`) })}
             onPress={() => onEditStep(step)}
+            style={styles.editButton}
           />
         ))}
-      </ButtonRow>
+      </View>
       <RowGroup>
         <ListRow
           icon="account-eye-outline"
           tone="info"
           title={displayName}
           subtitle={t('drafts.displayName.publicNote')}
-          trailing={
-            <AppText variant="label" color="accent">
-              {t('drafts.displayName.change')}
-            </AppText>
-          }
+          trailing={<AppText variant="label">{t('drafts.displayName.change')}</AppText>}
           onPress={() => setIsNameSheetVisible(true)}
         />
       </RowGroup>
@@ -107,6 +103,8 @@ export function PreviewStep({ editor, onEditStep }) {
 }
 
 const styles = StyleSheet.create({
+  editButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.SM },
+  editButton: { flexGrow: 1, minWidth: '48%' },
   page: { gap: SPACING.MD, padding: SPACING.LG, borderWidth: 1.5, borderRadius: RADIUS.HERO },
   reply: { minHeight: 100 },
 });

@@ -95,7 +95,7 @@ export function IdentifyScreen({ navigation, route }) {
 
   return (
     <Screen title={t('identity.title')} leading="close" scrollRef={scrollRef}>
-      {errorMessage && <Notice tone="error" title={errorMessage} />}
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
       <AppText variant="title">{t('identity.heading')}</AppText>
       <AppText variant="bodySmall" color="textSecondary">
         {t('identity.introduction')}

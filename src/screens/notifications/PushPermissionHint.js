@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice } from '../../components';
-import { SPACING } from '../../constants/theme';
 import { useServices } from '../../services/ServicesContext';
 import { usePushPermission, useRequestPushPermission } from './usePushPermission';
 
@@ -24,8 +22,7 @@ export function PushPermissionHint() {
       icon="bell-off-outline"
       title={t('pushPermission.title')}
       message={t(`pushPermission.${permission}.message`)}
-    >
-      <View style={styles.action}>
+      action={
         <Button
           compact
           variant="outline"
@@ -33,11 +30,7 @@ export function PushPermissionHint() {
           loading={requestPermission.isPending}
           onPress={() => (isDenied ? push.openSettings() : requestPermission.mutate())}
         />
-      </View>
-    </Notice>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  action: { marginTop: SPACING.XS },
-});

@@ -27,14 +27,15 @@ export function DeletionNotice({ dueAt }) {
       icon="calendar-remove-outline"
       title={t('deletion.requestedTitle')}
       message={t('deletion.requestedMessage', { date: formatDate(dueAt) })}
-    >
-      <OnlineButton
-        variant="outline"
-        compact
-        label={t('deletion.undo')}
-        loading={cancellation.isPending}
-        onPress={handleUndoPress}
-      />
-    </Notice>
+      action={
+        <OnlineButton
+          variant="outline"
+          compact
+          label={t('deletion.undo')}
+          loading={cancellation.isPending}
+          onPress={handleUndoPress}
+        />
+      }
+    />
   );
 }

@@ -18,13 +18,15 @@ export function ExplanationList({ title, keyPrefix, items }) {
     <RowGroup title={title}>
       {items.map(({ key, icon, tone, values }) => (
         <View key={key} accessible style={styles.item}>
-          <IconTile icon={icon} tone={tone} />
-          <View style={styles.text}>
-            <AppText variant="bodyStrong">{t(`${key}.title`)}</AppText>
-            <AppText variant="bodySmall" color="textSecondary" selectable>
-              {t(`${key}.text`, values)}
+          <View style={styles.heading}>
+            <IconTile icon={icon} tone={tone} size={32} />
+            <AppText variant="bodyStrong" style={styles.title}>
+              {t(`${key}.title`)}
             </AppText>
           </View>
+          <AppText variant="bodySmall" color="textSecondary" selectable>
+            {t(`${key}.text`, values)}
+          </AppText>
         </View>
       ))}
     </RowGroup>
@@ -32,6 +34,7 @@ export function ExplanationList({ title, keyPrefix, items }) {
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', gap: SPACING.MD, paddingVertical: SPACING.LG },
-  text: { flex: 1, gap: SPACING.XS },
+  item: { gap: SPACING.SM, paddingVertical: SPACING.LG },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.MD },
+  title: { flex: 1 },
 });

@@ -1,4 +1,10 @@
-import { countCharacters, getFirstName, getInitials, matchesSearch } from '../text';
+import {
+  countCharacters,
+  getFirstName,
+  getInitials,
+  matchesSearch,
+  toLatvianVocative,
+} from '../text';
 
 describe('countCharacters', () => {
   test.each([
@@ -30,4 +36,13 @@ test.each([
   ['Ēriks', 'Ē'],
 ])('getInitials of %s is %s', (fullName, expected) => {
   expect(getInitials(fullName)).toBe(expected);
+});
+
+test.each([
+  ['Jānis', 'Jāni'],
+  ['Mārtiņš', 'Mārtiņ'],
+  ['Roberts', 'Robert'],
+  ['Anna', 'Anna'],
+])('toLatvianVocative turns %s into %s', (firstName, expected) => {
+  expect(toLatvianVocative(firstName)).toBe(expected);
 });
