@@ -36,14 +36,19 @@ func NewService(db *database.DB, clock clock.Clock, hashKey identity.HashKey, in
 	}
 }
 
-// runLockingTransaction runs a transaction that locks an initiative row, after waiting in the process for its turn.
+// runWithLockingSlot calls run, which locks an initiative row, after waiting in the process for the semaphore.
 // It refuses with unavailable if ctx ends first.
-func (s *Service) runLockingTransaction(ctx context.Context, run func(tx database.Tx) error) error {
+func (s *Service) runWithLockingSlot(ctx context.Context, run func() error) error {
 	select {
 	case s.lockingSemaphore <- struct{}{}:
 		defer func() { <-s.lockingSemaphore }()
-		return s.db.RunTransaction(ctx, run)
+		return run()
 	case <-ctx.Done():
 		return fmt.Errorf("wait for a signing connection: %w", refusal.ErrUnavailable)
 	}
+}
+
+// runLockingTransaction is runWithLockingSlot for a transaction.
+func (s *Service) runLockingTransaction(ctx context.Context, run func(tx database.Tx) error) error {
+	return s.runWithLockingSlot(ctx, func() error { return s.db.RunTransaction(ctx, run) })
 }

@@ -69,26 +69,24 @@ func (s *Service) CreateSignature(
 		Now:                now,
 	}
 
-	var created Created
-	err := s.runLockingTransaction(ctx, func(tx database.Tx) (err error) {
-		created, err = s.insertSignature(ctx, tx, session, affirmations, row)
-		return err
-	})
+	created, err := s.checkAndInsert(ctx, session, affirmations, row)
 	if refused, isRefusal := errors.AsType[*refusal.Error](err); isRefusal && refused.Kind != refusal.Unavailable {
 		return Created{}, s.preferDuplicateRefusal(ctx, row, refused)
 	}
 	return created, err
 }
 
-func (s *Service) insertSignature(
-	ctx context.Context, tx database.Tx, session identity.Session, affirmations []string, row database.CreateSignatureParams,
+// checkAndInsert checks the signer without the row lock: the municipality never changes, the deadline only
+// moves later, and the insert verifies the status.
+func (s *Service) checkAndInsert(
+	ctx context.Context, session identity.Session, affirmations []string, row database.CreateSignatureParams,
 ) (Created, error) {
-	// Locking before inserting is several times faster under contention, and cannot deadlock on the foreign key.
-	locked, err := tx.LockInitiativeForSigning(ctx, row.InitiativeID)
+	terms, err := s.db.GetSigningTerms(ctx, row.InitiativeID)
 	if err != nil {
-		return Created{}, fmt.Errorf("lock initiative %s: %w", row.InitiativeID, database.RefuseIfNoRows(err))
+		return Created{}, fmt.Errorf("get signing terms of initiative %s: %w", row.InitiativeID, database.RefuseIfNoRows(err))
 	}
-	row.Affirmations, err = checkSigning(session, signingTerms{locked.Status, locked.Deadline, locked.MunicipalityID}, row.Now)
+	row.ExpectedStatus = terms.Status
+	row.Affirmations, err = checkSigning(session, signingTerms{terms.Status, terms.Deadline, terms.MunicipalityID}, row.Now)
 	if err != nil {
 		return Created{}, err
 	}
@@ -98,20 +96,43 @@ func (s *Service) insertSignature(
 		}
 	}
 
-	signatureCount, err := tx.CreateSignature(ctx, row)
+	// One statement outside a transaction holds the row lock for no round trip to this process.
+	created := Created{SignedAt: row.Now, ReceiptCode: row.ReceiptCode, Status: terms.Status}
+	err = s.runWithLockingSlot(ctx, func() (err error) {
+		created.SignatureCount, err = s.db.CreateSignature(ctx, row)
+		return err
+	})
 	if database.IsNoRows(err) {
-		return Created{}, ErrDuplicate
+		err = s.runLockingTransaction(ctx, func(tx database.Tx) (err error) {
+			created.SignatureCount, created.Status, err = s.insertUnderLock(ctx, tx, row)
+			return err
+		})
 	}
 	if err != nil {
 		return Created{}, fmt.Errorf("insert signature of initiative %s: %w", row.InitiativeID, err)
 	}
+	return created, nil
+}
 
-	created := Created{SignedAt: row.Now, ReceiptCode: row.ReceiptCode, SignatureCount: signatureCount, Status: locked.Status}
-	if locked.Status != initiative.Collecting || signatureCount < locked.Threshold {
-		return created, nil
+// insertUnderLock handles what the single statement declines: the signature that reaches the threshold,
+// a concurrent change of status, and a duplicate. It returns the initiative's new count and status.
+func (s *Service) insertUnderLock(ctx context.Context, tx database.Tx, row database.CreateSignatureParams) (int32, initiative.Status, error) {
+	locked, err := tx.LockInitiativeForSigning(ctx, row.InitiativeID)
+	if err != nil {
+		return 0, "", fmt.Errorf("lock initiative: %w", err)
 	}
-	created.Status = initiative.ThresholdReached
-	return created, s.initiatives.ApplyTransition(ctx, tx, initiative.Transition{
+	if !initiative.IsOpen(locked.Status, locked.Deadline, row.Now) {
+		return 0, "", ErrClosed
+	}
+	row.ExpectedStatus, row.MayReachThreshold = locked.Status, true
+	signatureCount, err := tx.CreateSignature(ctx, row)
+	if database.IsNoRows(err) {
+		return 0, "", ErrDuplicate
+	}
+	if err != nil || locked.Status != initiative.Collecting || signatureCount < locked.Threshold {
+		return signatureCount, locked.Status, err
+	}
+	return signatureCount, initiative.ThresholdReached, s.initiatives.ApplyTransition(ctx, tx, initiative.Transition{
 		Event:  initiative.Event{InitiativeID: row.InitiativeID},
 		Source: locked.Status,
 		Target: initiative.ThresholdReached,

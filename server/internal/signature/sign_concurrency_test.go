@@ -18,14 +18,6 @@ import (
 
 const concurrentSignerCount = 200
 
-func signInCitizens(server *apitest.Server, count int) []*apitest.Client {
-	signers := make([]*apitest.Client, count)
-	for index := range signers {
-		signers[index] = server.SignInCitizen()
-	}
-	return signers
-}
-
 // signConcurrently returns the number of responses with each status code.
 func signConcurrently(signers []*apitest.Client, initiativeID uuid.UUID) map[int]int {
 	statusCodes := make([]int, len(signers))
@@ -46,7 +38,7 @@ func TestCreateSignature_TwentyRequestsOfOnePersonCountOnce(t *testing.T) {
 	server := apitest.NewServer(t)
 	initiativeID := server.CreateInitiative(fixtures.Initiative{})
 
-	responseCounts := signConcurrently(slices.Repeat(signInCitizens(server, 1), 20), initiativeID)
+	responseCounts := signConcurrently(slices.Repeat(server.SignInCitizens(1), 20), initiativeID)
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 19}, responseCounts)
 	assert.EqualValues(t, 1, fetchDetail(server, initiativeID).SignatureCount)
@@ -57,7 +49,7 @@ func TestCreateSignature_TwoHundredPeopleCountExactly(t *testing.T) {
 	server := apitest.NewServer(t)
 	initiativeID := server.CreateInitiative(fixtures.Initiative{Threshold: 100})
 
-	responseCounts := signConcurrently(signInCitizens(server, concurrentSignerCount), initiativeID)
+	responseCounts := signConcurrently(server.SignInCitizens(concurrentSignerCount), initiativeID)
 
 	assert.Equal(t, map[int]int{http.StatusCreated: concurrentSignerCount}, responseCounts)
 	assert.EqualValues(t, concurrentSignerCount, fetchDetail(server, initiativeID).SignatureCount)
@@ -66,26 +58,58 @@ func TestCreateSignature_TwoHundredPeopleCountExactly(t *testing.T) {
 	assert.Equal(t, 1, apitest.QueryValue[int](server, "SELECT count(*) FROM river_job WHERE kind = 'initiative_event_recorded'"))
 }
 
-func TestCreateSignature_ListAnswersWhileSignersWaitForLock(t *testing.T) {
-	server := apitest.NewServer(t)
-	initiativeID := server.CreateInitiative(fixtures.Initiative{})
-	signers := signInCitizens(server, concurrentSignerCount)
+// signBehindUpdate starts the signers while update holds the initiative's row lock, and returns once waiterCount
+// of them wait for it. commitUpdate lets them continue, and returns the result of signConcurrently.
+func signBehindUpdate(
+	t *testing.T, server *apitest.Server, update string, signers []*apitest.Client, waiterCount int,
+) (commitUpdate func() map[int]int) {
+	initiativeID := apitest.QueryValue[uuid.UUID](server, "SELECT id FROM initiatives")
 	lockHolder, err := pgx.Connect(t.Context(), server.Config.DatabaseURL)
 	require.NoError(t, err)
-	_, err = lockHolder.Exec(t.Context(), "BEGIN; SELECT FROM initiatives FOR UPDATE")
+	_, err = lockHolder.Exec(t.Context(), "BEGIN; "+update)
 	require.NoError(t, err)
 
 	responseCounts := make(chan map[int]int)
 	go func() { responseCounts <- signConcurrently(signers, initiativeID) }()
 	require.Eventually(t, func() bool {
 		return apitest.QueryValue[int](server,
-			"SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") >= 4
+			"SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") >= waiterCount
 	}, 10*time.Second, 10*time.Millisecond)
+
+	return func() map[int]int {
+		_, err := lockHolder.Exec(t.Context(), "COMMIT")
+		require.NoError(t, err)
+		require.NoError(t, lockHolder.Close(t.Context()))
+		return <-responseCounts
+	}
+}
+
+func TestCreateSignature_ListAnswersWhileSignersWaitForLock(t *testing.T) {
+	server := apitest.NewServer(t)
+	server.CreateInitiative(fixtures.Initiative{})
+	commitUpdate := signBehindUpdate(t, server, "SELECT FROM initiatives FOR UPDATE", server.SignInCitizens(concurrentSignerCount), 4)
 
 	for range 20 {
 		assert.Equal(t, http.StatusOK, server.NewVisitor().Get("/initiatives").StatusCode)
 	}
 
-	assert.NoError(t, lockHolder.Close(t.Context()))
-	assert.Equal(t, map[int]int{http.StatusCreated: concurrentSignerCount}, <-responseCounts)
+	assert.Equal(t, map[int]int{http.StatusCreated: concurrentSignerCount}, commitUpdate())
+}
+
+func TestCreateSignature_RefusesSignerWhoWaitedWhileInitiativeClosed(t *testing.T) {
+	server := apitest.NewServer(t)
+	server.CreateInitiative(fixtures.Initiative{})
+	commitUpdate := signBehindUpdate(t, server, "UPDATE initiatives SET status = 'removed'", server.SignInCitizens(1), 1)
+
+	assert.Equal(t, map[int]int{http.StatusConflict: 1}, commitUpdate())
+	assert.Equal(t, 0, countSignatureRows(server))
+}
+
+func TestCreateSignature_AcceptsSignerWhoWaitedWhileThresholdWasReached(t *testing.T) {
+	server := apitest.NewServer(t)
+	server.CreateInitiative(fixtures.Initiative{})
+	commitUpdate := signBehindUpdate(t, server, "UPDATE initiatives SET status = 'threshold_reached'", server.SignInCitizens(1), 1)
+
+	assert.Equal(t, map[int]int{http.StatusCreated: 1}, commitUpdate())
+	assert.Equal(t, 1, countSignatureRows(server))
 }

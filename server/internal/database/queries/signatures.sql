@@ -14,21 +14,30 @@ LEFT JOIN signatures
     ON signatures.initiative_id = initiative_summaries.id AND signatures.personal_code_hash = @personal_code_hash
 WHERE initiative_summaries.id = @initiative_id;
 
+-- name: GetSigningTerms :one
+SELECT status, municipality_id, deadline::timestamptz FROM initiatives WHERE id = @id AND published_at IS NOT NULL;
+
 -- name: LockInitiativeForSigning :one
-SELECT status, target_type, municipality_id, threshold::integer, deadline::timestamptz
+SELECT status, threshold::integer, deadline::timestamptz
 FROM initiatives
 WHERE id = @id AND published_at IS NOT NULL
 FOR NO KEY UPDATE;
 
 -- name: CreateSignature :one
--- Inserts the signature and the follow, and increments both counts. It changes nothing and
--- returns no row if the person has already signed.
-WITH inserted_signature AS (
+-- Inserts the signature and the follow, and increments both counts. It changes nothing and returns no row if
+-- the person has already signed, the status is not expected_status, or it would reach the threshold without
+-- may_reach_threshold. Locking before inserting is several times faster under contention than the reverse.
+WITH locked_initiative AS (
+    SELECT initiatives.id FROM initiatives
+    WHERE initiatives.id = @initiative_id AND initiatives.status = @expected_status
+      AND (@may_reach_threshold::boolean OR initiatives.status <> 'collecting' OR initiatives.signature_count + 1 < initiatives.threshold)
+    FOR NO KEY UPDATE
+), inserted_signature AS (
     INSERT INTO signatures (
         initiative_id, user_id, personal_code_hash, sealed_personal_code, method, affirmations, receipt_code, signed_at
-    ) VALUES (
-        @initiative_id, @user_id::uuid, @personal_code_hash, @sealed_personal_code, @method, @affirmations, @receipt_code, @now
     )
+    SELECT locked_initiative.id, @user_id::uuid, @personal_code_hash, @sealed_personal_code, @method, @affirmations, @receipt_code, @now
+    FROM locked_initiative
     ON CONFLICT ON CONSTRAINT signatures_one_per_person DO NOTHING
     RETURNING initiative_id, user_id, signed_at
 ), inserted_follow AS (
