@@ -49,11 +49,17 @@ CREATE TABLE initiatives (
     )
 ) WITH (fillfactor = 70);
 
+-- Each sort order has one index for all statuses, and one that a rare status does not have to skip through.
 CREATE INDEX initiatives_by_trending_score ON initiatives (trending_score, id) WHERE published_at IS NOT NULL;
 CREATE INDEX initiatives_by_published_at ON initiatives (published_at, id) WHERE published_at IS NOT NULL;
 CREATE INDEX initiatives_by_count_bucket ON initiatives (signature_count_bucket) WHERE published_at IS NOT NULL;
 CREATE INDEX initiatives_by_deadline ON initiatives (deadline, id) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_municipality ON initiatives (municipality_id, status) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_status_and_trending_score ON initiatives (status, trending_score, id) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_status_and_published_at ON initiatives (status, published_at, id) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_status_and_count_bucket ON initiatives (status, signature_count_bucket) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_status_and_deadline ON initiatives (status, deadline, id) WHERE published_at IS NOT NULL;
+
+CREATE INDEX initiatives_by_municipality ON initiatives (municipality_id, status, topic) WHERE published_at IS NOT NULL;
 CREATE INDEX initiatives_by_author ON initiatives (author_id, created_at, id);
 
 -- What a card shows of a published initiative.

@@ -59,14 +59,38 @@ func (q *Queries) ListInitiativeSummaries(
 	if page.Cursor != nil {
 		query.addCursor(sort, *page.Cursor)
 	}
-	statement := "SELECT * FROM initiative_summaries WHERE " + strings.Join(query.conditions, " AND ") +
+	statement := "SELECT " + summaryColumns + " FROM initiative_summaries WHERE " + strings.Join(query.conditions, " AND ") +
 		" ORDER BY " + orderClauses[sort] + " LIMIT " + strconv.Itoa(int(page.GetRowLimit()))
 
-	rows, err := q.db.Query(ctx, statement, query.arguments...)
+	arguments := query.arguments
+	if filter.Search != "" {
+		// A common word is fastest in the sort order's index, and a rare one in the search index.
+		// This mode has PostgreSQL plan for the given words, where a prepared statement settles on one plan.
+		arguments = append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)
+	}
+	rows, err := q.db.Query(ctx, statement, arguments...)
 	if err != nil {
 		return nil, err
 	}
-	return pgx.CollectRows(rows, pgx.RowToStructByPos[InitiativeSummary])
+	return collectSummaries(rows, page.GetRowLimit())
+}
+
+const summaryColumns = `id, title, target_type, municipality_id, municipality_name, topic, status, threshold,
+	signature_count, signature_count_bucket, trending_score, published_at, deadline, submitted_at`
+
+// collectSummaries reads rows of summaryColumns. It scans the enums as strings, since their sql.Scanner allocates.
+func collectSummaries(rows pgx.Rows, rowLimit int32) ([]InitiativeSummary, error) {
+	summaries := make([]InitiativeSummary, 0, rowLimit)
+	var row InitiativeSummary
+	_, err := pgx.ForEachRow(rows, []any{
+		&row.ID, &row.Title, (*string)(&row.TargetType), &row.MunicipalityID, &row.MunicipalityName,
+		(*string)(&row.Topic), (*string)(&row.Status), &row.Threshold, &row.SignatureCount, &row.SignatureCountBucket,
+		&row.TrendingScore, &row.PublishedAt, &row.Deadline, &row.SubmittedAt,
+	}, func() error {
+		summaries = append(summaries, row)
+		return nil
+	})
+	return summaries, err
 }
 
 var orderClauses = map[InitiativeSort]string{
