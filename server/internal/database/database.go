@@ -44,6 +44,7 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*DB
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
 		scanTimesInUTC(connection)
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 		return limitIdleTransactions(ctx, connection)
 	}
 

@@ -5,14 +5,17 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
+	"sync"
 
 	"github.com/cespare/xxhash/v2"
 )
 
+var bodyPool = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
 type bufferedResponse struct {
 	http.ResponseWriter
 	statusCode int
-	body       bytes.Buffer
+	body       *bytes.Buffer
 }
 
 func (b *bufferedResponse) WriteHeader(statusCode int) { b.statusCode = statusCode }
@@ -21,7 +24,9 @@ func (b *bufferedResponse) Write(data []byte) (int, error) { return b.body.Write
 
 // serveWithETag lets any cache store the response, but has it revalidated on each use, so that no count is stale.
 func serveWithETag(w http.ResponseWriter, r *http.Request, next http.Handler) {
-	response := &bufferedResponse{ResponseWriter: w, statusCode: http.StatusOK}
+	response := &bufferedResponse{ResponseWriter: w, statusCode: http.StatusOK, body: bodyPool.Get().(*bytes.Buffer)}
+	response.body.Reset()
+	defer bodyPool.Put(response.body)
 	next.ServeHTTP(response, r)
 
 	if response.statusCode == http.StatusOK {

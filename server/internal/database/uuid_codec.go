@@ -1,0 +1,41 @@
+package database
+
+import (
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+)
+
+// uuidCodec copies a uuid.UUID in the binary format. pgx would use the type's sql.Scanner and driver.Valuer,
+// which format and parse its text.
+type uuidCodec struct {
+	pgtype.UUIDCodec
+}
+
+func (c uuidCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return binaryUUIDPlan{}
+	}
+	return c.UUIDCodec.PlanEncode(typeMap, oid, format, value)
+}
+
+func (c uuidCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, target any) pgtype.ScanPlan {
+	if _, isUUID := target.(*uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return binaryUUIDPlan{}
+	}
+	return c.UUIDCodec.PlanScan(typeMap, oid, format, target)
+}
+
+type binaryUUIDPlan struct{}
+
+func (binaryUUIDPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	id := value.(uuid.UUID)
+	return append(buffer, id[:]...), nil
+}
+
+// Scan leaves target unchanged for NULL, as the sql.Scanner of uuid.UUID does.
+func (binaryUUIDPlan) Scan(source []byte, target any) error {
+	if source == nil {
+		return nil
+	}
+	return target.(*uuid.UUID).UnmarshalBinary(source)
+}
