@@ -12,6 +12,3 @@ export const TEXT_LIMITS = {
  * back an AsyncStorage value above about 2 MB, so a larger paste would lose the whole draft.
  */
 export const MAX_INPUT_LENGTH = 50_000;
-
-/** The number of signatures that the law requires for an initiative to the Saeima. */
-export const PARLIAMENT_THRESHOLD = 10_000;

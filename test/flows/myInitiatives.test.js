@@ -153,3 +153,12 @@ describe('the detail', () => {
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
   });
 });
+
+test("a new initiative shows the server's threshold for the Saeima", async () => {
+  api.platform.config.parliament_threshold = 12_000;
+  await renderMyInitiatives({ user: api.users.create() });
+
+  await press('Start an initiative');
+
+  expect(await screen.findByText(/12,000 signatures/)).toBeOnTheScreen();
+});

@@ -34,11 +34,14 @@ components:
   schemas:
     PublicConfig:
       type: object
-      required: [identification_methods, stores_sealed_personal_codes, sends_email, donation_methods]
+      required: [identification_methods, parliament_threshold, stores_sealed_personal_codes, sends_email, donation_methods]
       properties:
         identification_methods:
           type: array
           items: { $ref: '#/components/schemas/IdentificationMethod' }
+        parliament_threshold:
+          type: integer
+          description: The signatures that an initiative to the Saeima needs.
         stores_sealed_personal_codes:
           type: boolean
           description: Whether a signature keeps the personal code, encrypted for the hand-over.

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 
+	"rosini.lv/server/internal/moderation"
 	"rosini.lv/server/internal/refusal"
 )
 
@@ -19,6 +20,7 @@ func (h *Handlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (Get
 func (h *Handlers) GetConfig(context.Context, GetConfigRequestObject) (GetConfigResponseObject, error) {
 	return GetConfig200JSONResponse{
 		IdentificationMethods:     convertStrings[IdentificationMethod](h.Identity.ListMethods()),
+		ParliamentThreshold:       moderation.ParliamentThreshold,
 		StoresSealedPersonalCodes: h.Identity.HandoverKey.IsSet(),
 		PrivacyContact:            h.Accounts.PrivacyContact,
 		SendsEmail:                h.Notifications.MailSender != nil,

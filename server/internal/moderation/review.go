@@ -14,8 +14,8 @@ import (
 	"rosini.lv/server/internal/text"
 )
 
-// parliamentThreshold is the number of signatures that the Rules of Procedure of the Saeima require.
-const parliamentThreshold = 10_000
+// ParliamentThreshold is the number of signatures that the Rules of Procedure of the Saeima require.
+const ParliamentThreshold = 10_000
 
 var remarkLimit = text.LengthLimit{Min: 1, Max: 2000}
 
@@ -101,7 +101,7 @@ func checkDecision(locked database.Initiative, target initiative.Status, revisio
 
 func getThreshold(ctx context.Context, tx database.Tx, locked database.Initiative) (int32, error) {
 	if locked.MunicipalityID == nil {
-		return parliamentThreshold, nil
+		return ParliamentThreshold, nil
 	}
 	threshold, err := tx.GetSignatureThreshold(ctx, *locked.MunicipalityID)
 	if err != nil {

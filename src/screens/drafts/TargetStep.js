@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError, ListRow, MunicipalityPicker, RadioRow, RowGroup } from '../../components';
-import { PARLIAMENT_THRESHOLD } from '../../constants/drafts';
 import { getStepError } from './draftRules';
 import { TipCard } from './TipCard';
 import { useThreshold } from './useThreshold';
@@ -12,6 +11,7 @@ export function TargetStep({ content, isErrorVisible, onChange }) {
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const threshold = useThreshold(content);
+  const parliamentThreshold = useThreshold({ target_type: 'parliament' });
   const isMunicipal = content.target_type === 'municipality';
 
   function handleMunicipalityPress() {
@@ -26,7 +26,10 @@ export function TargetStep({ content, isErrorVisible, onChange }) {
           icon="bank-outline"
           tone="accent"
           title={t('target.parliament')}
-          subtitle={t('drafts.steps.target.parliament', { threshold: PARLIAMENT_THRESHOLD })}
+          subtitle={
+            parliamentThreshold &&
+            t('drafts.steps.target.parliament', { threshold: parliamentThreshold })
+          }
           selected={!isMunicipal}
           onPress={() =>
             onChange({ target_type: 'parliament', municipality_id: null, municipality_name: null })

@@ -1,6 +1,7 @@
 export default function registerPlatform(api) {
   const config = {
     identification_methods: ['bank_1', 'bank_2', 'bank_3', 'bank_4', 'esign'],
+    parliament_threshold: 10_000,
     stores_sealed_personal_codes: false,
     sends_email: true,
     donation_methods: ['card', 'bank_transfer'],
