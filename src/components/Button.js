@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'primary', content: 'onPrimary' },
-  outline: { background: 'surface', border: 'outline', content: 'text' },
+  outline: { background: 'surface', border: 'outlineControl', content: 'text' },
   text: { content: 'text' },
   destructive: { background: 'error', content: 'onPrimary' },
   destructiveText: { content: 'error' },

@@ -55,6 +55,20 @@ export function ErrorState({ error, onRetry, loading = false }) {
   );
 }
 
+/** An `EmptyState` for a stack screen whose content a retry cannot bring. It leads to the list. */
+export function UnavailableState(stateProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showInitiatives = () => navigation.popTo('Tabs', { screen: 'Initiatives' });
+
+  return (
+    <EmptyState
+      action={{ label: t('activity.browse'), onPress: showInitiatives }}
+      {...stateProps}
+    />
+  );
+}
+
 /** Invites a visitor to identify. `next` is the route that opens afterwards, if not this screen. */
 export function SignedOutState({ icon = 'shield-account-outline', title, message, next }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { checkConnectivity, useIsOnline } from '../api/connectivity';
-import { EmptyState, ErrorState } from './EmptyState';
+import { EmptyState, ErrorState, UnavailableState } from './EmptyState';
 import { DetailSkeleton } from './Skeleton';
 
 /** Renders the state of a `query` that has no data: offline, not found, failed or loading. */
@@ -11,7 +11,7 @@ export function QueryFallback({ query, skeleton = <DetailSkeleton /> }) {
 
   if (query.error?.status === 404) {
     return (
-      <EmptyState
+      <UnavailableState
         icon="help"
         title={t('states.notFoundTitle')}
         message={t('states.notFoundMessage')}

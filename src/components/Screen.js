@@ -40,7 +40,9 @@ function ScreenHeader({ title, leading, onLeadingPress, actions }) {
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.headerSide, styles.actions]}>{actions}</View>
+      <View style={[styles.headerSide, styles.actions]}>
+        {actions || <View style={styles.actionSpacer} />}
+      </View>
     </HeaderBar>
   );
 }
@@ -122,6 +124,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   actions: { justifyContent: 'flex-end' },
+  // Balances the leading button, which centres the title.
+  actionSpacer: { width: SIZES.TOUCH_TARGET },
   title: { flexShrink: 1 },
   footer: {
     gap: SPACING.SM,

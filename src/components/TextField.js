@@ -55,7 +55,7 @@ export function TextField({
 }) {
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const validBorderColor = isFocused ? colors.primary : colors.outlineControl;
 
   function handleFocus(event) {
     setIsFocused(true);

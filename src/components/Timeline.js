@@ -21,7 +21,7 @@ function StepMarker({ state }) {
       <Icon name={marker.icon} size={14} color="surface" />
     </View>
   ) : (
-    <View style={[styles.marker, styles.pendingMarker, { borderColor: colors.outline }]} />
+    <View style={[styles.marker, styles.pendingMarker, { borderColor: colors.outlineControl }]} />
   );
 }
 

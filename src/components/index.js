@@ -9,7 +9,7 @@ export { CheckboxRow } from './CheckboxRow';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DiscardDialog } from './DiscardDialog';
-export { EmptyState, SignedOutState } from './EmptyState';
+export { EmptyState, SignedOutState, UnavailableState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 export { FormFooter } from './FormFooter';

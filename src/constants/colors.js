@@ -12,7 +12,9 @@ export const LIGHT_COLORS = {
   text: '#16181D',
   textSecondary: '#5B616E',
   outline: '#E4E6EB',
+  outlineControl: '#D0D4DC',
   outlineStrong: '#868C99',
+  snackbar: '#3A3E47',
   backdrop: 'rgba(14, 15, 18, 0.5)',
 
   neutral: '#5B616E',
@@ -57,7 +59,9 @@ export const DARK_COLORS = {
   text: '#F3F4F6',
   textSecondary: '#A3A9B5',
   outline: '#30333B',
+  outlineControl: '#4A4E59',
   outlineStrong: '#737987',
+  snackbar: '#4A4E59',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 
   neutral: '#A3A9B5',

@@ -61,9 +61,9 @@ function createTheme(palette, { dark }) {
       secondary: palette.accent,
       secondaryContainer: palette.accentContainer,
       onSecondaryContainer: palette.accent,
-      inverseSurface: palette.primary,
-      inverseOnSurface: palette.onPrimary,
-      inversePrimary: palette.onPrimary,
+      inverseSurface: palette.snackbar,
+      inverseOnSurface: ON_FILL_COLORS.onFill,
+      inversePrimary: ON_FILL_COLORS.onFill,
       elevation: {
         level0: 'transparent',
         level1: palette.surface,

@@ -42,6 +42,14 @@ test('a link to an unknown initiative shows "Not found"', async () => {
   expect(await screen.findByText('Not found')).toBeOnTheScreen();
 });
 
+test('"Not found" leads to the list', async () => {
+  await renderApp({ url: `rosini://i/${randomUUID()}` });
+
+  await press('Browse initiatives');
+
+  expect(await screen.findByLabelText('Search initiatives')).toBeOnTheScreen();
+});
+
 test('a removed initiative shows only the reason', async () => {
   const removal = {
     kind: 'removed',

@@ -16,18 +16,22 @@ const STOPPED_KINDS = ['declined', 'expired', 'removed'];
  *
  * @param {object} props
  * @param {{status: string, target_type: string, timeline: object[]}} props.initiative
- * @param {(event: object) => string | null} [props.getNote] Returns the text under an event.
+ * @param {boolean} [props.compact] Omits the events' notes and the digest of the receipt list.
  */
-export function InitiativeTimeline({ initiative, getNote = (event) => event.note }) {
+export function InitiativeTimeline({ initiative, compact = false }) {
   const { t } = useTranslation();
   const getLabel = (kind) => t(`timeline.${kind}`, { context: initiative.target_type });
+  const getNotes = ({ note, receipt_list_sha256: digest }) => ({
+    note,
+    footnote: digest && t('campaign.listDigest', { digest }),
+  });
 
   const pastSteps = initiative.timeline.map((event) => ({
     label: getLabel(event.kind),
     // An expiry occurs at the exclusive deadline, and screens show the last signable day.
     detail:
       event.kind === 'expired' ? formatDeadline(event.occurred_at) : formatDate(event.occurred_at),
-    note: getNote(event),
+    ...(!compact && getNotes(event)),
     state: STOPPED_KINDS.includes(event.kind) ? 'stopped' : 'done',
   }));
   const pendingSteps = (PENDING_KINDS_BY_STATUS[initiative.status] ?? []).map((kind) => ({

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfig } from '../../api/platform';
-import { DetailSkeleton, EmptyState, QueryContent, Screen } from '../../components';
+import { DetailSkeleton, QueryContent, Screen, UnavailableState } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { clearOutcome, useDonationStore } from '../../stores/donationStore';
 import { BankTransferDetails } from './BankTransferDetails';
@@ -14,7 +13,6 @@ import { DEFAULT_FORM_VALUES } from './donationRules';
 
 function TransferOnlyContent({ bankTransfer }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return bankTransfer ? (
     <>
@@ -22,14 +20,10 @@ function TransferOnlyContent({ bankTransfer }) {
       <BankTransferDetails details={bankTransfer} />
     </>
   ) : (
-    <EmptyState
+    <UnavailableState
       icon="heart-outline"
       title={t('donations.unavailableTitle')}
       message={t('donations.unavailableMessage')}
-      action={{
-        label: t('activity.browse'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Initiatives' }),
-      }}
     />
   );
 }

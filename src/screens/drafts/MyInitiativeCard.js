@@ -36,7 +36,7 @@ function PublishedCard({ initiative, onPress }) {
       {isCounting ? (
         <SignatureProgress initiative={initiative} />
       ) : (
-        <InitiativeTimeline initiative={initiative} getNote={() => null} />
+        <InitiativeTimeline initiative={initiative} compact />
       )}
     </Card>
   );

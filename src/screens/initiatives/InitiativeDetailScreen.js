@@ -7,13 +7,13 @@ import { newsKeys } from '../../api/news';
 import { initiativeKeys } from '../../api/queryKeys';
 import { useSigningStatus } from '../../api/signatures';
 import {
-  EmptyState,
   InitiativeHeading,
   InitiativeText,
   InitiativeTimelineCard,
   ListSkeleton,
   QueryFallback,
   Screen,
+  UnavailableState,
 } from '../../components';
 import { AuthorMomentumCard } from '../campaign/AuthorMomentumCard';
 import { LiveProgress } from '../campaign/LiveProgress';
@@ -26,13 +26,10 @@ import { SignButton } from '../signing/SignButton';
 import { FollowButton } from './FollowButton';
 
 function InitiativeBody({ initiative }) {
-  const { t } = useTranslation();
   const isAuthor = useSigningStatus(initiative.id).data?.is_author;
-  const getEventNote = ({ note, receipt_list_sha256: digest }) =>
-    [note, digest && t('campaign.listDigest', { digest })].filter(Boolean).join('\n');
   // After the hand-over, readers come for the outcome, so it precedes the text.
   const isSubmitted = initiative.submitted_at !== null;
-  const timelineCard = <InitiativeTimelineCard initiative={initiative} getNote={getEventNote} />;
+  const timelineCard = <InitiativeTimelineCard initiative={initiative} />;
 
   return (
     <>
@@ -51,7 +48,7 @@ function RemovalNotice({ initiative }) {
   const removal = initiative.timeline.find((event) => event.kind === 'removed');
 
   return (
-    <EmptyState
+    <UnavailableState
       icon="eye-off-outline"
       title={t('initiative.removedTitle')}
       message={removal?.note}

@@ -55,9 +55,10 @@ export function HandoverDocuments({ initiative }) {
         <Notice
           tone={documentExport.isError ? 'error' : 'info'}
           message={t(`moderation.handover.${documentExport.isError ? 'failed' : 'identifyAgain'}`)}
-        >
-          <Button variant="outline" compact label={t('common.identify')} onPress={openIdentify} />
-        </Notice>
+          action={
+            <Button variant="outline" compact label={t('common.identify')} onPress={openIdentify} />
+          }
+        />
       )}
       <RowGroup title={t('moderation.handover.title')}>
         {DOCUMENTS.map((handoverDocument) => (

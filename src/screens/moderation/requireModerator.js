@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, SignedOutState } from '../../components';
+import { Screen, SignedOutState, UnavailableState } from '../../components';
 import { useIsModerator, useIsSignedIn } from '../../stores/sessionStore';
 
 function AccessDeniedScreen() {
@@ -9,7 +9,7 @@ function AccessDeniedScreen() {
   return (
     <Screen title={t('moderation.title')}>
       {useIsSignedIn() ? (
-        <EmptyState
+        <UnavailableState
           icon="shield-lock-outline"
           title={t('moderation.forbiddenTitle')}
           message={t('moderation.forbiddenMessage')}
