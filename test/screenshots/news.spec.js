@@ -35,6 +35,16 @@ test('news composer', async ({ app, capture, t }) => {
   await capture('news-composer-preview');
 });
 
+test('leaving the news composer with unsaved text', async ({ app, capture, t }) => {
+  await app.signIn(MODERATOR);
+  await app.open('/news');
+  await app.press(t('news.compose'));
+  await app.getControl(t('news.title'), 'textbox').fill('Saulkrastos būvēs laipu');
+  await app.press(t('common.close'));
+  await expect(app.getText(t('discardDialog.title'))).toBeVisible();
+  await capture('news-composer-discard');
+});
+
 test('news deletion', async ({ app, capture, t }) => {
   await app.signIn(MODERATOR);
   await app.open('/news');

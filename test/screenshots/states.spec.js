@@ -7,6 +7,13 @@ const UNKNOWN_ID = randomUUID();
 
 /** Screens that load their content with one request. `apiPath` matches that request. */
 const DATA_SCREENS = [
+  { name: 'initiative', path: `/i/${UNKNOWN_ID}`, apiPath: /^\/initiatives\// },
+  {
+    name: 'receipt',
+    path: `/receipts/${UNKNOWN_ID}`,
+    apiPath: /^\/(me\/signatures|initiatives)\//,
+  },
+  { name: 'donate', path: '/donate', apiPath: /^\/config$/ },
   { name: 'news', path: '/news', apiPath: /^\/news$/ },
   { name: 'news-detail', path: `/news/${UNKNOWN_ID}`, apiPath: /^\/news\// },
   { name: 'privacy-notice', path: '/privacy', apiPath: /^\/config$/ },
@@ -65,6 +72,23 @@ test('audit log without data', async ({ app, capture, t }) => {
   await app.press(t('moderation.tools.auditLog'));
   await expect(app.getText(t('states.errorTitle'))).toBeVisible();
   await capture('state-audit-log-error');
+});
+
+test('thresholds without data', async ({ app, capture, t }) => {
+  await app.signIn(MODERATOR);
+  await app.failRequests(/^\/municipalities$/);
+  await app.open('/moderation');
+  await app.press(t('moderation.tools.thresholds'));
+  await expect(app.getText(t('states.errorTitle'))).toBeVisible();
+  await capture('state-thresholds-error');
+});
+
+test('moderation search without results', async ({ app, capture, t }) => {
+  await app.signIn(MODERATOR);
+  await app.open('/moderation');
+  await app.press(t('moderation.search.title'));
+  await expect(app.getText(t('moderation.search.emptyTitle'))).toBeVisible();
+  await capture('state-moderation-search-empty');
 });
 
 test('Identify offline', async ({ app, capture, context, t }) => {

@@ -15,6 +15,7 @@ import {
   RowGroup,
 } from '../../components';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { normalizeText } from '../../utils/text';
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -53,6 +54,7 @@ export function PreviewStep({ editor, onEditStep }) {
   const { t } = useTranslation();
   const { draft, initiative, editReply } = editor;
   const displayName = useCurrentUser().display_name;
+  const isLargeText = useIsLargeText();
   const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
 
   return (
@@ -67,7 +69,7 @@ export function PreviewStep({ editor, onEditStep }) {
             label={t(`drafts.steps.${step}.name`)}
             aria-label={t('drafts.editStep', { name: t(`drafts.steps.${step}.name`) })}
             onPress={() => onEditStep(step)}
-            style={styles.editButton}
+            style={[styles.editButton, { flexBasis: isLargeText ? '100%' : '40%' }]}
           />
         ))}
       </View>
@@ -104,7 +106,7 @@ export function PreviewStep({ editor, onEditStep }) {
 
 const styles = StyleSheet.create({
   editButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.SM },
-  editButton: { flexGrow: 1, minWidth: '48%' },
+  editButton: { flexGrow: 1 },
   page: { gap: SPACING.MD, padding: SPACING.LG, borderWidth: 1.5, borderRadius: RADIUS.HERO },
   reply: { minHeight: 100 },
 });

@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { BottomSheet, Chip, ChipRow, ListRow } from '../../components';
-import { SPACING } from '../../constants/theme';
 import i18n from '../../i18n';
 import { formatDate } from '../../utils/format';
 
@@ -21,6 +20,9 @@ for (const locale of ['lv', 'en']) {
 /** The height of a month with six weeks. `Calendar` fills its parent. */
 const CALENDAR_HEIGHT = 420;
 
+/** Seven day cells need the sheet's whole width on a phone that is narrower than this. */
+const MAX_CALENDAR_WIDTH = 358;
+
 /**
  * A row for a `RowGroup` that picks a date in a bottom sheet. All dates are `YYYY-MM-DD`.
  *
@@ -29,6 +31,7 @@ const CALENDAR_HEIGHT = 420;
  */
 export function DateRow({ title, date, minDate, maxDate, presets, onChange }) {
   const { language } = useTranslation().i18n;
+  const calendarWidth = Math.min(useWindowDimensions().width, MAX_CALENDAR_WIDTH);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const validPresets = presets.filter((preset) => preset.date >= minDate && preset.date <= maxDate);
   const selectedPreset = validPresets.find((preset) => preset.date === date);
@@ -61,7 +64,7 @@ export function DateRow({ title, date, minDate, maxDate, presets, onChange }) {
             />
           ))}
         </ChipRow>
-        <View style={styles.calendar}>
+        <View style={[styles.calendar, { width: calendarWidth }]}>
           <Calendar
             mode="single"
             locale={language}
@@ -79,6 +82,5 @@ export function DateRow({ title, date, minDate, maxDate, presets, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // Seven day cells need the sheet's whole width on a narrow phone.
-  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -SPACING.LG },
+  calendar: { height: CALENDAR_HEIGHT, alignSelf: 'center' },
 });
