@@ -2,6 +2,7 @@ CREATE TYPE target_type AS ENUM ('parliament', 'municipality');
 CREATE TYPE topic AS ENUM (
     'environment', 'health', 'education', 'transport', 'economy', 'society', 'governance', 'culture', 'other'
 );
+-- The list selects 'collecting' and 'threshold_reached' as a range, so no value may come between them.
 CREATE TYPE initiative_status AS ENUM (
     'draft', 'in_review', 'rejected', 'collecting', 'threshold_reached',
     'submitted', 'accepted', 'declined', 'expired', 'removed'
@@ -49,15 +50,16 @@ CREATE TABLE initiatives (
     )
 ) WITH (fillfactor = 70);
 
--- Each sort order has one index for all statuses, and one that a rare status does not have to skip through.
-CREATE INDEX initiatives_by_trending_score ON initiatives (trending_score, id) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_published_at ON initiatives (published_at, id) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_count_bucket ON initiatives (signature_count_bucket) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_deadline ON initiatives (deadline, id) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_status_and_trending_score ON initiatives (status, trending_score, id) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_status_and_published_at ON initiatives (status, published_at, id) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_status_and_count_bucket ON initiatives (status, signature_count_bucket) WHERE published_at IS NOT NULL;
-CREATE INDEX initiatives_by_status_and_deadline ON initiatives (status, deadline, id) WHERE published_at IS NOT NULL;
+-- One index for each sort order of the list. The filter columns follow the sort key, so that a scan skips
+-- a row that does not match without reading the table.
+CREATE INDEX initiatives_by_trending_score
+    ON initiatives (trending_score, id, status, deadline, topic, target_type, municipality_id) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_published_at
+    ON initiatives (published_at, id, status, deadline, topic, target_type, municipality_id) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_count_bucket
+    ON initiatives (signature_count_bucket, status, deadline, topic, target_type, municipality_id) WHERE published_at IS NOT NULL;
+CREATE INDEX initiatives_by_deadline
+    ON initiatives (deadline, id, status, topic, target_type, municipality_id) WHERE published_at IS NOT NULL;
 
 CREATE INDEX initiatives_by_municipality ON initiatives (municipality_id, status, topic) WHERE published_at IS NOT NULL;
 CREATE INDEX initiatives_by_author ON initiatives (author_id, created_at, id);

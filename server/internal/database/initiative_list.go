@@ -117,7 +117,8 @@ func (query *listQuery) addCondition(condition string, arguments ...any) {
 func (query *listQuery) addFilter(filter InitiativeFilter) {
 	query.addCondition("status <> 'removed'")
 	if filter.SignableAt != nil {
-		query.addCondition("status IN ('collecting', 'threshold_reached') AND deadline > ?", *filter.SignableAt)
+		// PostgreSQL tests a range inside the sort order's index, but IN only after it has read the row.
+		query.addCondition("status BETWEEN 'collecting' AND 'threshold_reached' AND deadline > ?", *filter.SignableAt)
 	}
 	if filter.Status != nil {
 		query.addCondition("status = ?", *filter.Status)

@@ -78,19 +78,20 @@ INSERT INTO audit_entries (
 );
 
 -- name: ListAuditLog :many
+-- The inner limits are the largest row_limit. As parameters, they would have PostgreSQL plan every call anew.
 WITH entries AS (
     (
         SELECT audit_entries.id, action::text AS action, actor_id, initiative_id, municipality_id, subject_user_id,
             previous_value, new_value, NULL::text AS note, created_at
         FROM audit_entries
         WHERE audit_entries.id < @before_id
-        ORDER BY audit_entries.id DESC LIMIT @row_limit
+        ORDER BY audit_entries.id DESC LIMIT 101
     ) UNION ALL (
         SELECT initiative_events.id, kind::text, actor_id, initiative_id, NULL, NULL, NULL, NULL, note, created_at
         FROM initiative_events
         -- An extension has a row in audit_entries, which holds both dates.
         WHERE initiative_events.id < @before_id AND kind NOT IN ('review_requested', 'closing_soon', 'deadline_extended')
-        ORDER BY initiative_events.id DESC LIMIT @row_limit
+        ORDER BY initiative_events.id DESC LIMIT 101
     )
 )
 SELECT
