@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"os"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -22,8 +24,14 @@ const (
 	shutdownTimeout   = 15 * time.Second
 )
 
-// ListenAndServe is Serve on the configured HTTP address.
+// defaultGCPercent halves the number of collections, which are frequent because the live heap is small.
+const defaultGCPercent = 200
+
+// ListenAndServe is Serve on the configured HTTP address, for an entry point: it also sets the process's GC target.
 func (a *App) ListenAndServe(ctx context.Context) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", a.config.HTTPAddress)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
