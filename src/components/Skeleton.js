@@ -35,6 +35,8 @@ export function Skeleton({ children }) {
   return (
     <Animated.View
       accessible
+      // A list that holds only a skeleton would otherwise be unreachable by keyboard.
+      tabIndex={0}
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.skeleton, pulseStyle]}
