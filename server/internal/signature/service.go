@@ -12,9 +12,10 @@ import (
 	"rosini.lv/server/internal/refusal"
 )
 
-// maxLockingTransactions bounds the connections that wait for an initiative's row lock.
+// maxLockingConnections bounds the connections that wait for an initiative's row lock.
 // Without it, the signers of one popular initiative take the whole pool and every read stalls.
-const maxLockingTransactions = 4
+// More waiters also make PostgreSQL slower at handing the lock on.
+const maxLockingConnections = 3
 
 // Service signs initiatives.
 type Service struct {
@@ -32,7 +33,7 @@ func NewService(db *database.DB, clock clock.Clock, hashKey identity.HashKey, in
 		clock:            clock,
 		hashKey:          hashKey,
 		initiatives:      initiatives,
-		lockingSemaphore: make(chan struct{}, maxLockingTransactions),
+		lockingSemaphore: make(chan struct{}, maxLockingConnections),
 	}
 }
 

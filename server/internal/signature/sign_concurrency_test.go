@@ -87,7 +87,7 @@ func signBehindUpdate(
 func TestCreateSignature_ListAnswersWhileSignersWaitForLock(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.CreateInitiative(fixtures.Initiative{})
-	commitUpdate := signBehindUpdate(t, server, "SELECT FROM initiatives FOR UPDATE", server.SignInCitizens(concurrentSignerCount), 4)
+	commitUpdate := signBehindUpdate(t, server, "SELECT FROM initiatives FOR UPDATE", server.SignInCitizens(concurrentSignerCount), 3)
 
 	for range 20 {
 		assert.Equal(t, http.StatusOK, server.NewVisitor().Get("/initiatives").StatusCode)
