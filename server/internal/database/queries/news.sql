@@ -1,6 +1,11 @@
 -- name: ListNews :many
-SELECT * FROM news_summaries
-WHERE (published_at, id) < (@before_time::timestamptz, @before_id::uuid)
+-- The inner limit is the largest row_limit. Without it, PostgreSQL would plan every call anew.
+SELECT * FROM (
+    SELECT * FROM news_summaries
+    WHERE (published_at, id) < (@before_time::timestamptz, @before_id::uuid)
+    ORDER BY published_at DESC, id DESC
+    LIMIT 101
+) AS news_summaries
 ORDER BY published_at DESC, id DESC
 LIMIT @row_limit;
 
