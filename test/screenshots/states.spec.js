@@ -28,6 +28,13 @@ const DATA_SCREENS = [
   },
 ];
 
+/** Screens with no link of their own, which the control named `labelKey` opens from Moderation. */
+const MODERATION_TOOLS = [
+  { name: 'audit-log', labelKey: 'moderation.tools.auditLog', apiPath: /audit-log$/ },
+  { name: 'thresholds', labelKey: 'moderation.tools.thresholds', apiPath: /^\/municipalities$/ },
+  { name: 'moderation-search', labelKey: 'moderation.search.title', apiPath: /^\/initiatives$/ },
+];
+
 const PRIVATE_SCREENS = [
   { name: 'donations-history', path: '/profile/donations' },
   { name: 'my-initiative', path: `/my-initiatives/${UNKNOWN_ID}` },
@@ -65,22 +72,36 @@ test('private screens of a visitor', async ({ app, capture, t }) => {
   }
 });
 
-test('audit log without data', async ({ app, capture, t }) => {
+for (const { name, labelKey, apiPath } of MODERATION_TOOLS) {
+  test(`${name} without data`, async ({ app, capture, context, t }) => {
+    await app.signIn(MODERATOR);
+    await app.holdRequests(apiPath);
+    await app.open('/moderation');
+    await app.press(t(labelKey));
+    await expect(app.getControl(t('common.loading'), 'progressbar')).toBeVisible();
+    await capture(`state-${name}-loading`);
+
+    await app.failRequests(apiPath);
+    await app.open('/moderation');
+    await app.press(t(labelKey));
+    await expect(app.getText(t('states.errorTitle'))).toBeVisible();
+    await capture(`state-${name}-error`);
+
+    await app.open('/moderation');
+    await expect(app.getControl(t(labelKey))).toBeVisible();
+    await context.setOffline(true);
+    await app.press(t(labelKey));
+    await expect(app.getText(t('states.offlineTitle'))).toBeVisible();
+    await capture(`state-${name}-offline`);
+  });
+}
+
+test('empty audit log', async ({ app, capture, t }) => {
   await app.signIn(MODERATOR);
-  await app.failRequests(/audit-log$/);
   await app.open('/moderation');
   await app.press(t('moderation.tools.auditLog'));
-  await expect(app.getText(t('states.errorTitle'))).toBeVisible();
-  await capture('state-audit-log-error');
-});
-
-test('thresholds without data', async ({ app, capture, t }) => {
-  await app.signIn(MODERATOR);
-  await app.failRequests(/^\/municipalities$/);
-  await app.open('/moderation');
-  await app.press(t('moderation.tools.thresholds'));
-  await expect(app.getText(t('states.errorTitle'))).toBeVisible();
-  await capture('state-thresholds-error');
+  await expect(app.getText(t('moderation.auditLog.emptyTitle'))).toBeVisible();
+  await capture('state-audit-log-empty');
 });
 
 test('moderation search without results', async ({ app, capture, t }) => {
