@@ -10,7 +10,8 @@ async function openReceipt({ app, server }) {
   const initiative = await server.createInitiative({ title: TITLE, signature_count: 41 });
   const { body: signature } = await server.sendSignature(initiative.id, await app.signIn(ADULT));
   await app.open(`/i/${initiative.id}`);
-  await app.getCard(signature.receipt_code).click();
+  await app.getCard('Your receipt').click();
+  await expect(app.getText(signature.receipt_code)).toBeVisible();
   return { initiative, receiptCode: signature.receipt_code };
 }
 
