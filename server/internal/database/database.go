@@ -90,6 +90,11 @@ func (db *DB) RunTransaction(ctx context.Context, run func(tx Tx) error) error {
 	})
 }
 
+// RunOnConnection runs queries outside a transaction, on one connection that is held until run returns.
+func (db *DB) RunOnConnection(ctx context.Context, run func(queries *Queries) error) error {
+	return db.Pool.AcquireFunc(ctx, func(connection *pgxpool.Conn) error { return run(New(connection)) })
+}
+
 // IsNoRows reports whether err is the result of a single-row query that matched nothing.
 func IsNoRows(err error) bool {
 	return errors.Is(err, pgx.ErrNoRows)

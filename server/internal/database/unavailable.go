@@ -31,3 +31,9 @@ func IsUnavailable(err error) bool {
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }
+
+// IsRejectedStatement reports whether PostgreSQL has rolled back because of the statement, and stays available.
+func IsRejectedStatement(err error) bool {
+	_, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && !IsUnavailable(err)
+}

@@ -58,7 +58,7 @@ func (s *Service) CreateSignature(
 	ctx context.Context, session identity.Session, initiativeID uuid.UUID, affirmations []string,
 ) (Created, error) {
 	now := s.clock.Now()
-	row := database.CreateSignatureParams{
+	row := database.CreateSignaturesParams{
 		InitiativeID:       initiativeID,
 		UserID:             session.UserID,
 		PersonalCodeHash:   s.hashKey.HashSigner(initiativeID, session.User.PersonalCodeHash),
@@ -79,7 +79,7 @@ func (s *Service) CreateSignature(
 // checkAndInsert checks the signer without the row lock: the municipality never changes, the deadline only
 // moves later, and the insert verifies the status.
 func (s *Service) checkAndInsert(
-	ctx context.Context, session identity.Session, affirmations []string, row database.CreateSignatureParams,
+	ctx context.Context, session identity.Session, affirmations []string, row database.CreateSignaturesParams,
 ) (Created, error) {
 	terms, err := s.db.GetSigningTerms(ctx, row.InitiativeID)
 	if err != nil {
@@ -96,13 +96,9 @@ func (s *Service) checkAndInsert(
 		}
 	}
 
-	// One statement outside a transaction holds the row lock for no round trip to this process.
 	created := Created{SignedAt: row.Now, ReceiptCode: row.ReceiptCode, Status: terms.Status}
-	err = s.runWithLockingSlot(ctx, func() (err error) {
-		created.SignatureCount, err = s.db.CreateSignature(ctx, row)
-		return err
-	})
-	if database.IsNoRows(err) {
+	created.SignatureCount, err = s.writer.insertSignature(ctx, row)
+	if err == nil && created.SignatureCount == 0 {
 		err = s.runLockingTransaction(ctx, func(tx database.Tx) (err error) {
 			created.SignatureCount, created.Status, err = s.insertUnderLock(ctx, tx, row)
 			return err
@@ -114,9 +110,9 @@ func (s *Service) checkAndInsert(
 	return created, nil
 }
 
-// insertUnderLock handles what the single statement declines: the signature that reaches the threshold,
-// a concurrent change of status, and a duplicate. It returns the initiative's new count and status.
-func (s *Service) insertUnderLock(ctx context.Context, tx database.Tx, row database.CreateSignatureParams) (int32, initiative.Status, error) {
+// insertUnderLock handles what a batch does not insert: the signature that reaches the threshold, a concurrent
+// change of status, a duplicate, and the rows of a rejected batch. It returns the initiative's new count and status.
+func (s *Service) insertUnderLock(ctx context.Context, tx database.Tx, row database.CreateSignaturesParams) (int32, initiative.Status, error) {
 	locked, err := tx.LockInitiativeForSigning(ctx, row.InitiativeID)
 	if err != nil {
 		return 0, "", fmt.Errorf("lock initiative: %w", err)
@@ -125,12 +121,16 @@ func (s *Service) insertUnderLock(ctx context.Context, tx database.Tx, row datab
 		return 0, "", ErrClosed
 	}
 	row.ExpectedStatus, row.MayReachThreshold = locked.Status, true
-	signatureCount, err := tx.CreateSignature(ctx, row)
-	if database.IsNoRows(err) {
+	signatureCounts, err := insertRows(ctx, tx.Queries, []database.CreateSignaturesParams{row})
+	if err != nil {
+		return 0, "", err
+	}
+	signatureCount := signatureCounts[0]
+	if signatureCount == 0 {
 		return 0, "", ErrDuplicate
 	}
-	if err != nil || locked.Status != initiative.Collecting || signatureCount < locked.Threshold {
-		return signatureCount, locked.Status, err
+	if locked.Status != initiative.Collecting || signatureCount < locked.Threshold {
+		return signatureCount, locked.Status, nil
 	}
 	return signatureCount, initiative.ThresholdReached, s.initiatives.ApplyTransition(ctx, tx, initiative.Transition{
 		Event:  initiative.Event{InitiativeID: row.InitiativeID},
@@ -142,7 +142,7 @@ func (s *Service) insertUnderLock(ctx context.Context, tx database.Tx, row datab
 
 // preferDuplicateRefusal replaces refused with duplicate if the person has signed, so that a retry
 // reports the existing signature even after the deadline or the signing window has passed.
-func (s *Service) preferDuplicateRefusal(ctx context.Context, row database.CreateSignatureParams, refused error) error {
+func (s *Service) preferDuplicateRefusal(ctx context.Context, row database.CreateSignaturesParams, refused error) error {
 	signedAt, err := s.db.GetSignatureTime(ctx, database.GetSignatureTimeParams{
 		InitiativeID:     row.InitiativeID,
 		PersonalCodeHash: row.PersonalCodeHash,

@@ -58,11 +58,9 @@ func TestCreateSignature_TwoHundredPeopleCountExactly(t *testing.T) {
 	assert.Equal(t, 1, apitest.QueryValue[int](server, "SELECT count(*) FROM river_job WHERE kind = 'initiative_event_recorded'"))
 }
 
-// signBehindUpdate starts the signers while update holds the initiative's row lock, and returns once waiterCount
-// of them wait for it. commitUpdate lets them continue, and returns the result of signConcurrently.
-func signBehindUpdate(
-	t *testing.T, server *apitest.Server, update string, signers []*apitest.Client, waiterCount int,
-) (commitUpdate func() map[int]int) {
+// signBehindUpdate starts the signers while update holds the initiative's row lock, and returns once the first
+// batch waits for it. commitUpdate lets them continue, and returns the result of signConcurrently.
+func signBehindUpdate(t *testing.T, server *apitest.Server, update string, signers []*apitest.Client) (commitUpdate func() map[int]int) {
 	initiativeID := apitest.QueryValue[uuid.UUID](server, "SELECT id FROM initiatives")
 	lockHolder, err := pgx.Connect(t.Context(), server.Config.DatabaseURL)
 	require.NoError(t, err)
@@ -73,7 +71,7 @@ func signBehindUpdate(
 	go func() { responseCounts <- signConcurrently(signers, initiativeID) }()
 	require.Eventually(t, func() bool {
 		return apitest.QueryValue[int](server,
-			"SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") >= waiterCount
+			"SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
 	}, 10*time.Second, 10*time.Millisecond)
 
 	return func() map[int]int {
@@ -87,7 +85,7 @@ func signBehindUpdate(
 func TestCreateSignature_ListAnswersWhileSignersWaitForLock(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.CreateInitiative(fixtures.Initiative{})
-	commitUpdate := signBehindUpdate(t, server, "SELECT FROM initiatives FOR UPDATE", server.SignInCitizens(concurrentSignerCount), 3)
+	commitUpdate := signBehindUpdate(t, server, "SELECT FROM initiatives FOR UPDATE", server.SignInCitizens(concurrentSignerCount))
 
 	for range 20 {
 		assert.Equal(t, http.StatusOK, server.NewVisitor().Get("/initiatives").StatusCode)
@@ -99,7 +97,7 @@ func TestCreateSignature_ListAnswersWhileSignersWaitForLock(t *testing.T) {
 func TestCreateSignature_RefusesSignerWhoWaitedWhileInitiativeClosed(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.CreateInitiative(fixtures.Initiative{})
-	commitUpdate := signBehindUpdate(t, server, "UPDATE initiatives SET status = 'removed'", server.SignInCitizens(1), 1)
+	commitUpdate := signBehindUpdate(t, server, "UPDATE initiatives SET status = 'removed'", server.SignInCitizens(1))
 
 	assert.Equal(t, map[int]int{http.StatusConflict: 1}, commitUpdate())
 	assert.Equal(t, 0, countSignatureRows(server))
@@ -108,7 +106,7 @@ func TestCreateSignature_RefusesSignerWhoWaitedWhileInitiativeClosed(t *testing.
 func TestCreateSignature_AcceptsSignerWhoWaitedWhileThresholdWasReached(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.CreateInitiative(fixtures.Initiative{})
-	commitUpdate := signBehindUpdate(t, server, "UPDATE initiatives SET status = 'threshold_reached'", server.SignInCitizens(1), 1)
+	commitUpdate := signBehindUpdate(t, server, "UPDATE initiatives SET status = 'threshold_reached'", server.SignInCitizens(1))
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1}, commitUpdate())
 	assert.Equal(t, 1, countSignatureRows(server))

@@ -23,7 +23,7 @@ FROM initiatives
 WHERE id = @id AND published_at IS NOT NULL
 FOR NO KEY UPDATE;
 
--- name: CreateSignature :one
+-- name: CreateSignatures :batchone
 -- Inserts the signature and the follow, and increments both counts. It changes nothing and returns no row if
 -- the person has already signed, the status is not expected_status, or it would reach the threshold without
 -- may_reach_threshold. Locking before inserting is several times faster under contention than the reverse.
