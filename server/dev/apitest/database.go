@@ -24,6 +24,17 @@ const migrationConnectionCount = 4
 // The database is dropped after a test that passes, and kept for inspection after one that fails.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return createDatabase(t, templateMigrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return createDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+func createDatabase(t testing.TB, migrator pgtestdb.Migrator) string {
+	t.Helper()
 	config, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), devserver.DefaultDatabaseURL))
 	require.NoError(t, err)
 	return pgtestdb.Custom(t, pgtestdb.Config{
@@ -35,7 +46,7 @@ func CreateDatabase(t testing.TB) string {
 		Database:                  "postgres",
 		TestRole:                  &pgtestdb.Role{Username: config.User, Password: config.Password},
 		ForceTerminateConnections: true,
-	}, templateMigrator{}).URL()
+	}, migrator).URL()
 }
 
 // templateMigrator builds the template database that pgtestdb copies for each test.

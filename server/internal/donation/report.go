@@ -22,7 +22,7 @@ var ledgerColumns = []string{"time", "amount", "currency", "status", "kind", "pe
 // Totals is the staff's overview of card donations.
 type Totals struct {
 	ActiveMonthly database.GetActiveMonthlyTotalsRow
-	Months        []database.ListMonthTotalsRow
+	Months        []database.DonationMonthTotal
 }
 
 // GetTotals sums the succeeded payments of each of the last 24 months in Riga, and the active monthly donations.
@@ -32,7 +32,7 @@ func (s *Service) GetTotals(ctx context.Context) (Totals, error) {
 		return Totals{}, fmt.Errorf("sum active monthly donations: %w", err)
 	}
 	year, month, _ := calendar.GetDate(s.Clock.Now()).Date()
-	months, err := s.DB.ListMonthTotals(ctx, time.Date(year, month-totalsMonthCount+1, 1, 0, 0, 0, 0, calendar.Riga))
+	months, err := s.DB.ListMonthTotals(ctx, time.Date(year, month-totalsMonthCount+1, 1, 0, 0, 0, 0, time.UTC))
 	if err != nil {
 		return Totals{}, fmt.Errorf("sum payments by month: %w", err)
 	}

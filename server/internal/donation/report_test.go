@@ -89,6 +89,34 @@ func TestGetTotals_SumsSucceededPaymentsByRigaMonth(t *testing.T) {
 	assert.Equal(t, expected, apitest.DecodeBody[httpapi.DonationTotals](response, http.StatusOK))
 }
 
+func getMonthTotals(f fixture) []httpapi.DonationMonthTotal {
+	return apitest.DecodeBody[httpapi.DonationTotals](f.SignInModerator().Get("/moderation/donation-totals"), http.StatusOK).Months
+}
+
+func TestGetTotals_AddsRenewalToItsMonth(t *testing.T) {
+	f := newLedgerFixture(t)
+
+	f.runTasksOn("2027-02-10")
+
+	assert.Equal(t, httpapi.DonationMonthTotal{Month: "2027-02", PaymentCount: 2, OneTimeCents: 2500, MonthlyCents: 500}, getMonthTotals(f)[0])
+}
+
+func TestGetTotals_OmitsMonthWhosePaymentsAreCorrectedToFailed(t *testing.T) {
+	f := newLedgerFixture(t)
+
+	f.ExecuteSQL("UPDATE donation_payments SET status = 'failed' WHERE period_start = '2027-02-01'")
+
+	assert.Equal(t, []httpapi.DonationMonthTotal{{Month: "2027-01", PaymentCount: 1, MonthlyCents: 500}}, getMonthTotals(f))
+}
+
+func TestGetTotals_OmitsMonthsBeforeTheLast24(t *testing.T) {
+	f := newLedgerFixture(t)
+
+	f.Clock.FreezeAt(time.Date(2029, time.January, 15, 0, 0, 0, 0, time.UTC))
+
+	assert.Equal(t, []httpapi.DonationMonthTotal{{Month: "2027-02", PaymentCount: 1, OneTimeCents: 2500}}, getMonthTotals(f))
+}
+
 func readLedger(t *testing.T, f fixture, query string) [][]string {
 	t.Helper()
 	response := f.SignInModerator().Get("/moderation/payments.csv" + query).RequireStatus(http.StatusOK)

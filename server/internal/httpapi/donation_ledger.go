@@ -55,7 +55,7 @@ func (writeLedger paymentLedgerResponse) VisitExportPaymentLedgerResponse(w http
 	return nil
 }
 
-func convertMonthTotal(row database.ListMonthTotalsRow) DonationMonthTotal {
+func convertMonthTotal(row database.DonationMonthTotal) DonationMonthTotal {
 	return DonationMonthTotal{
 		Month:        row.MonthStart.Format(monthLayout),
 		PaymentCount: row.PaymentCount,

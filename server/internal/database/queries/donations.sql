@@ -100,15 +100,7 @@ SELECT count(*) AS donation_count, coalesce(sum(amount_cents), 0)::bigint AS tot
 FROM donations WHERE kind = 'monthly' AND status = 'succeeded';
 
 -- name: ListMonthTotals :many
-SELECT date_trunc('month', payments.attempted_at AT TIME ZONE 'Europe/Riga')::date AS month_start,
-    count(*) AS payment_count,
-    coalesce(sum(donations.amount_cents) FILTER (WHERE donations.kind = 'one_time'), 0)::bigint AS one_time_cents,
-    coalesce(sum(donations.amount_cents) FILTER (WHERE donations.kind = 'monthly'), 0)::bigint AS monthly_cents
-FROM donation_payments payments
-JOIN donations ON donations.id = payments.donation_id
-WHERE payments.status = 'succeeded' AND payments.attempted_at >= @since
-GROUP BY month_start
-ORDER BY month_start DESC;
+SELECT * FROM donation_month_totals WHERE month_start >= @first_month_start AND payment_count > 0 ORDER BY month_start DESC;
 
 -- name: ListLedgerPayments :many
 SELECT payments.id, payments.attempted_at, payments.status, payments.period_start,
