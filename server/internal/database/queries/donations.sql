@@ -103,10 +103,11 @@ FROM donations WHERE kind = 'monthly' AND status = 'succeeded';
 SELECT * FROM donation_month_totals WHERE month_start >= @first_month_start AND payment_count > 0 ORDER BY month_start DESC;
 
 -- name: ListLedgerPayments :many
+-- The subquery's LIMIT forces a lookup by key. For a plain join, PostgreSQL scans all donations for each page.
 SELECT payments.id, payments.attempted_at, payments.status, payments.period_start,
     coalesce(payments.processor_ref, '') AS processor_ref, donations.kind, donations.amount_cents, donations.currency
 FROM donation_payments payments
-JOIN donations ON donations.id = payments.donation_id
+CROSS JOIN LATERAL (SELECT kind, amount_cents, currency FROM donations WHERE donations.id = payments.donation_id LIMIT 1) donations
 WHERE (payments.attempted_at, payments.id) > (@after_time::timestamptz, @after_id::uuid)
     AND payments.attempted_at < @end_time
 ORDER BY payments.attempted_at, payments.id
