@@ -3,8 +3,10 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
+	"maps"
 	"os"
 	"os/signal"
 	"syscall"
@@ -13,6 +15,8 @@ import (
 
 	"rosini.lv/server/dev/devserver"
 	"rosini.lv/server/dev/sampledata"
+	"rosini.lv/server/internal/app"
+	"rosini.lv/server/internal/identity/providers"
 )
 
 type settings struct {
@@ -46,11 +50,17 @@ func runServer() error {
 	}
 	environment := env.ToMap(os.Environ())
 	environment["BUCKET_URL"] = devSettings.BucketURL
+	configuredProviders, err := providers.Load(environment)
+	if err != nil && !errors.Is(err, providers.ErrNoProvider) {
+		return err
+	}
 	server, err := devserver.New(ctx, devserver.Options{
 		Environment:    environment,
 		Logger:         slog.Default(),
 		PreviewOrigins: devSettings.PreviewOrigins,
 		HasRateLimits:  devSettings.HasRateLimits,
+		// A configured provider replaces the fake for its method, as a configured gateway or SMTP server does.
+		ReplaceDependencies: func(dependencies *app.Dependencies) { maps.Copy(dependencies.Providers, configuredProviders) },
 	})
 	if err != nil {
 		return err

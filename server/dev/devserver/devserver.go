@@ -41,7 +41,7 @@ type Options struct {
 	// PreviewOrigins may call the API from a browser, and receive the return link of an identification.
 	PreviewOrigins []string
 	HasRateLimits  bool
-	// ReplaceDependencies, if set, lets a test swap a fake for another implementation.
+	// ReplaceDependencies, if set, swaps a fake for another implementation.
 	ReplaceDependencies func(*app.Dependencies)
 }
 

@@ -28,8 +28,11 @@ var definitions = []struct {
 	{identity.MethodEParaksts, "EPARAKSTS_", buildEParaksts},
 }
 
-// Load returns each provider that has a setting in environment.
-// It fails, with the name of every setting at fault, if one is configured in part or if none is configured.
+// ErrNoProvider means that the environment has no setting of any provider.
+var ErrNoProvider = errors.New("no identification provider is configured")
+
+// Load returns each provider that has a setting in environment, or ErrNoProvider.
+// It fails, with the name of every setting at fault, if one is configured in part.
 func Load(environment map[string]string) (map[identity.Method]identity.Provider, error) {
 	loaded := map[identity.Method]identity.Provider{}
 	var failures []error
@@ -43,8 +46,8 @@ func Load(environment map[string]string) (map[identity.Method]identity.Provider,
 		}
 	}
 	if len(loaded) == 0 {
-		return nil, fmt.Errorf("no identification provider is configured: set one of %s, with the other settings in docs/identification.md",
-			strings.Join(clientIDSettings, ", "))
+		return nil, fmt.Errorf("%w: set one of %s, with the other settings in docs/identification.md",
+			ErrNoProvider, strings.Join(clientIDSettings, ", "))
 	}
 	if err := errors.Join(failures...); err != nil {
 		return nil, err
