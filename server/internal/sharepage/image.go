@@ -4,8 +4,15 @@ import (
 	"bytes"
 	"context"
 	"fmt"
+	"image"
+	"image/color"
+	"image/draw"
+	"image/png"
+	"math"
 
 	"github.com/fogleman/gg"
+	"golang.org/x/image/font"
+	"golang.org/x/image/math/fixed"
 
 	"rosini.lv/server/internal/initiative"
 )
@@ -24,11 +31,13 @@ const (
 	ornamentCell   = 126
 )
 
+// Everything is drawn in white, with some opacity, over carmine.
 const (
-	carmineColor = "#9E3039"
-	whiteColor   = "#FFFFFF"
-	trackColor   = "#FFFFFF47"
+	whiteColor = "#FFFFFF"
+	trackColor = "#FFFFFF47"
 )
+
+var carmineColor = color.RGBA{R: 0x9E, G: 0x30, B: 0x39, A: 0xFF}
 
 // starPoints is the outline of the Auseklis star in a 100×100 box.
 var starPoints = []gg.Point{
@@ -51,8 +60,6 @@ func (s *Service) GetImage(ctx context.Context, summary initiative.Summary, lang
 
 func renderImage(text summaryText, count string, progress float64) ([]byte, error) {
 	canvas := gg.NewContext(imageWidth, imageHeight)
-	canvas.SetHexColor(carmineColor)
-	canvas.Clear()
 	drawOrnament(canvas)
 
 	canvas.SetHexColor(whiteColor)
@@ -62,10 +69,21 @@ func renderImage(text summaryText, count string, progress float64) ([]byte, erro
 	drawProgressBar(canvas, progress)
 
 	var file bytes.Buffer
-	if err := canvas.EncodePNG(&file); err != nil {
+	encoder := png.Encoder{CompressionLevel: png.BestSpeed}
+	if err := encoder.Encode(&file, composeOverCarmine(canvas.AsMask())); err != nil {
 		return nil, fmt.Errorf("encode share image: %w", err)
 	}
 	return file.Bytes(), nil
+}
+
+// composeOverCarmine uses the opacity of white as a palette index. PNG encodes such an image several times faster.
+func composeOverCarmine(mask *image.Alpha) *image.Paletted {
+	palette := make(color.Palette, math.MaxUint8+1)
+	for opacity := range palette {
+		lighten := func(channel uint8) uint8 { return channel + uint8(int(math.MaxUint8-channel)*opacity/math.MaxUint8) }
+		palette[opacity] = color.RGBA{R: lighten(carmineColor.R), G: lighten(carmineColor.G), B: lighten(carmineColor.B), A: math.MaxUint8}
+	}
+	return &image.Paletted{Pix: mask.Pix, Stride: mask.Stride, Rect: mask.Rect, Palette: palette}
 }
 
 func drawStar(canvas *gg.Context, left, top, size float64) {
@@ -87,13 +105,21 @@ func drawOrnament(canvas *gg.Context) {
 	}
 }
 
+// drawText writes in white. canvas.DrawString resamples each glyph, which is several times slower.
+func drawText(canvas *gg.Context, face font.Face, text string, left, baseline float64) {
+	drawer := font.Drawer{Dst: canvas.Image().(draw.Image), Src: image.White, Face: face, Dot: fixed.P(int(left), int(baseline))}
+	drawer.DrawString(text)
+}
+
+func drawRightAlignedText(canvas *gg.Context, face font.Face, text string, baseline float64) {
+	drawText(canvas, face, text, imageWidth-imageMargin-measureWidth(face, text), baseline)
+}
+
 func drawHeader(canvas *gg.Context, text summaryText) {
 	const top, starSize, baseline = 60, 48, 99
 	drawStar(canvas, imageMargin, top, starSize)
-	canvas.SetFontFace(mustCreateFace(boldFont, 42))
-	canvas.DrawString("Rosini", imageMargin+starSize+14, baseline)
-	canvas.SetFontFace(mustCreateFace(regularFont, 30))
-	canvas.DrawStringAnchored(text.Addressee+" · "+text.Status, imageWidth-imageMargin, baseline-4, 1, 0)
+	drawText(canvas, mustCreateFace(boldFont, 42), "Rosini", imageMargin+starSize+14, baseline)
+	drawRightAlignedText(canvas, mustCreateFace(regularFont, 30), text.Addressee+" · "+text.Status, baseline-4)
 }
 
 // drawTitle centres the title vertically in its box.
@@ -101,24 +127,21 @@ func drawTitle(canvas *gg.Context, title string) {
 	const baselineRatio = 0.8
 	layout := layOutTitle(title)
 	top := titleTop + (titleHeight-layout.getHeight())/2
-	canvas.SetFontFace(layout.face)
 	for index, line := range layout.lines {
-		canvas.DrawString(line, imageMargin, top+(float64(index)+baselineRatio)*layout.lineHeight)
+		drawText(canvas, layout.face, line, imageMargin, top+(float64(index)+baselineRatio)*layout.lineHeight)
 	}
 }
 
 func drawCount(canvas *gg.Context, text summaryText, count string) {
-	countFace := mustCreateFace(boldFont, 60)
-	canvas.SetFontFace(countFace)
-	canvas.DrawString(count, imageMargin, countBaseline)
-	canvas.SetFontFace(mustCreateFace(regularFont, 30))
-	canvas.DrawString(text.OfThreshold, imageMargin+measureWidth(countFace, count)+14, countBaseline)
-	canvas.DrawStringAnchored(text.CollectionDate, imageWidth-imageMargin, countBaseline, 1, 0)
+	countFace, labelFace := mustCreateFace(boldFont, 60), mustCreateFace(regularFont, 30)
+	drawText(canvas, countFace, count, imageMargin, countBaseline)
+	drawText(canvas, labelFace, text.OfThreshold, imageMargin+measureWidth(countFace, count)+14, countBaseline)
+	drawRightAlignedText(canvas, labelFace, text.CollectionDate, countBaseline)
 }
 
 func drawProgressBar(canvas *gg.Context, progress float64) {
-	drawBar := func(color string, width float64) {
-		canvas.SetHexColor(color)
+	drawBar := func(hexColor string, width float64) {
+		canvas.SetHexColor(hexColor)
 		canvas.DrawRoundedRectangle(imageMargin, progressTop, width, progressHeight, progressHeight/2)
 		canvas.Fill()
 	}

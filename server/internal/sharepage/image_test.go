@@ -3,6 +3,7 @@ package sharepage_test
 import (
 	"bytes"
 	"image"
+	"image/color"
 	"image/png"
 	"net/http"
 	"testing"
@@ -27,6 +28,16 @@ func TestGetShareImage_HasOpenGraphSize(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, image.Rect(0, 0, 1200, 630), decoded.Bounds())
+}
+
+func TestGetShareImage_IsWhiteOnCarmine(t *testing.T) {
+	server := apitest.NewServer(t)
+
+	decoded, err := png.Decode(bytes.NewReader(downloadImage(server, server.CreateInitiative(fixtures.Initiative{}), "lv")))
+
+	require.NoError(t, err)
+	assert.Equal(t, color.RGBA{R: 0x9E, G: 0x30, B: 0x39, A: 0xFF}, decoded.At(0, 0))
+	assert.Equal(t, color.RGBA{R: 0xFF, G: 0xFF, B: 0xFF, A: 0xFF}, decoded.At(96, 84), "the centre of the logo")
 }
 
 func TestGetShareImage_IsCachedWhileCountChanges(t *testing.T) {
