@@ -6,6 +6,7 @@ import (
 	"embed"
 	"io/fs"
 	"log/slog"
+	"strconv"
 
 	"github.com/nicksnyder/go-i18n/v2/i18n"
 	"golang.org/x/text/language"
@@ -58,7 +59,11 @@ func Translate(languageCode, messageID string, data map[string]any) string {
 	return translated
 }
 
-// FormatNumber writes number with the digit grouping of languageCode.
+// FormatNumber writes number with the digit grouping of languageCode, as the app does.
 func FormatNumber(languageCode string, number int) string {
+	// CLDR groups a Latvian number only from five digits, a rule that package message lacks.
+	if languageCode != "en" && number < 10_000 {
+		return strconv.Itoa(number)
+	}
 	return cmp.Or(printers[languageCode], printers["lv"]).Sprintf("%d", number)
 }

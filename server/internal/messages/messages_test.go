@@ -45,3 +45,17 @@ func TestMatchLanguage(t *testing.T) {
 		assert.Equal(t, expected, MatchLanguage(acceptLanguage), acceptLanguage)
 	}
 }
+
+// The expected values are those of Intl.NumberFormat, which the app uses.
+func TestFormatNumber_GroupsDigitsAsTheAppDoes(t *testing.T) {
+	for number, expected := range map[int]struct{ latvian, english string }{
+		999:       {"999", "999"},
+		1000:      {"1000", "1,000"},
+		9999:      {"9999", "9,999"},
+		10_000:    {"10\u00a0000", "10,000"},
+		1_234_567: {"1\u00a0234\u00a0567", "1,234,567"},
+	} {
+		assert.Equal(t, expected.latvian, FormatNumber("lv", number))
+		assert.Equal(t, expected.english, FormatNumber("en", number))
+	}
+}
