@@ -1877,7 +1877,7 @@ components:
           description: Null for a job, for a command of the operator, and after the moderator's data is deleted.
         subject:
           type: string
-          description: The initiative's title, or the name of the municipality or person. Empty if there is none.
+          description: The initiative's title, or the name of the municipality or person. Empty if there is none, or it was deleted.
         initiative_id: { type: string, format: uuid, nullable: true }
         note: { type: string, description: The remark or public note. Empty if there is none. }
         previous_value:

@@ -73,7 +73,8 @@ func (s *Service) UpdateDraft(ctx context.Context, request SaveRequest, editedRe
 	})
 }
 
-// DeleteDraft deletes an initiative with its review history. Only the author may call it.
+// DeleteDraft deletes an initiative with its review history, of which the audit log keeps who rejected it and when.
+// Only the author may call it.
 // It refuses with not_found, and invalid_transition unless the initiative is a draft or rejected.
 func (s *Service) DeleteDraft(ctx context.Context, authorID, initiativeID uuid.UUID) error {
 	return s.DB.RunTransaction(ctx, func(tx database.Tx) error {

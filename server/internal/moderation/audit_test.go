@@ -1,6 +1,7 @@
 package moderation_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
@@ -38,6 +39,27 @@ func TestListAuditLog_PaginatesEventsAndEntriesNewestFirst(t *testing.T) {
 	assert.Nil(t, secondPage.NextCursor)
 }
 
+func TestListAuditLog_HasNextCursorAtMaxPageSize(t *testing.T) {
+	for table, insertRows := range map[string]string{
+		"audit_entries": `
+			INSERT INTO audit_entries (action, created_at) SELECT 'ledger_exported', now() FROM generate_series(1, $1)`,
+		"initiative_events": `
+			INSERT INTO initiative_events (initiative_id, kind, occurred_at, created_at)
+			SELECT id, 'rejected', now(), now() FROM initiatives, generate_series(1, $1)`,
+	} {
+		t.Run(table, func(t *testing.T) {
+			scenario := createReviewScenario(t)
+			pageSize := apitest.GetMaxPageSize(t)
+			scenario.ExecuteSQL(insertRows, pageSize+1)
+
+			page := scenario.listAuditLog(fmt.Sprint("?limit=", pageSize))
+
+			assert.Len(t, page.Items, pageSize)
+			assert.NotNil(t, page.NextCursor)
+		})
+	}
+}
+
 func TestListAuditLog_DescribesThresholdChange(t *testing.T) {
 	scenario := createReviewScenario(t)
 
@@ -73,6 +95,41 @@ func TestListAuditLog_DoesNotNameSignerWhoReachedThreshold(t *testing.T) {
 	entry := scenario.listAuditLog("").Items[0]
 	assert.Equal(t, httpapi.AuditLogEntryActionThresholdReached, entry.Action)
 	assert.Nil(t, entry.ActorName)
+}
+
+// createRejectedScenario returns the author, and what the audit log must keep of the rejection after a deletion.
+func createRejectedScenario(t *testing.T) (rejected scenario, author *apitest.Client, expectedEntry httpapi.AuditLogEntry) {
+	server := apitest.NewServer(t)
+	author = server.SignInCitizen()
+	initiativeID := server.CreateInitiative(fixtures.Initiative{Status: initiative.InReview, AuthorID: &author.UserID})
+	rejected = scenario{Server: server, moderator: server.SignInModerator(), initiativeID: initiativeID}
+	rejected.postAction("/rejection", apitest.JSON{"revision": 1, "remark": "Remove your address."}).RequireStatus(http.StatusOK)
+	return rejected, author, httpapi.AuditLogEntry{
+		ID:        rejected.listAuditLog("").Items[0].ID,
+		Action:    httpapi.AuditLogEntryActionRejected,
+		ActorName: &fakeidentity.Moderator.FullName,
+		CreatedAt: apitest.StartTime,
+	}
+}
+
+func TestListAuditLog_KeepsModeratorAndTimeOfRejectionAfterInitiativeIsDeleted(t *testing.T) {
+	scenario, author, expectedEntry := createRejectedScenario(t)
+	scenario.Clock.AdvanceBy(time.Hour)
+
+	author.Delete("/initiatives/" + scenario.initiativeID.String()).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []httpapi.AuditLogEntry{expectedEntry}, scenario.listAuditLog("").Items)
+}
+
+func TestListAuditLog_KeepsModeratorAndTimeOfRejectionAfterAuthorIsAnonymized(t *testing.T) {
+	scenario, author, expectedEntry := createRejectedScenario(t)
+	author.Post("/me/deletion-request", nil).RequireStatus(http.StatusOK)
+	scenario.Clock.AdvanceBy(14 * 24 * time.Hour)
+
+	scenario.RunScheduledTasks()
+
+	scenario.moderator = scenario.SignInModerator()
+	assert.Equal(t, []httpapi.AuditLogEntry{expectedEntry}, scenario.listAuditLog("").Items)
 }
 
 func TestModeration_LoadsAfterAuthorIsAnonymized(t *testing.T) {

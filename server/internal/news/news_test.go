@@ -1,6 +1,7 @@
 package news_test
 
 import (
+	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -108,6 +109,19 @@ func TestListNews_PagesLatestFirst(t *testing.T) {
 	secondPage := listItems(server, "limit=1&cursor="+*firstPage.NextCursor)
 
 	assert.Equal(t, []string{"Jaunāka", "Vecāka"}, []string{firstPage.Items[0].Title, secondPage.Items[0].Title})
+}
+
+func TestListNews_HasNextCursorAtMaxPageSize(t *testing.T) {
+	server := apitest.NewServer(t)
+	pageSize := apitest.GetMaxPageSize(t)
+	server.ExecuteSQL(`
+		INSERT INTO news_items (id, title, body, published_at)
+		SELECT gen_random_uuid(), 'Ziņa', 'Teksts', now() FROM generate_series(1, $1)`, pageSize+1)
+
+	page := listItems(server, fmt.Sprint("limit=", pageSize))
+
+	assert.Len(t, page.Items, pageSize)
+	assert.NotNil(t, page.NextCursor)
 }
 
 func TestListNews_FiltersByInitiative(t *testing.T) {

@@ -78,7 +78,8 @@ INSERT INTO audit_entries (
 );
 
 -- name: ListAuditLog :many
--- The inner limits are the largest row_limit. As parameters, they would have PostgreSQL plan every call anew.
+-- The inner limits are the largest row_limit, which a test ties to openapi.yaml.
+-- As parameters, they would have PostgreSQL plan every call anew.
 WITH entries AS (
     (
         SELECT audit_entries.id, action::text AS action, actor_id, initiative_id, municipality_id, subject_user_id,

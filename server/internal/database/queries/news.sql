@@ -1,5 +1,6 @@
 -- name: ListNews :many
--- The inner limit is the largest row_limit. Without it, PostgreSQL would plan every call anew.
+-- The inner limit is the largest row_limit, which a test ties to openapi.yaml.
+-- Without it, PostgreSQL would plan every call anew.
 SELECT * FROM (
     SELECT * FROM news_summaries
     WHERE (published_at, id) < (@before_time::timestamptz, @before_id::uuid)
