@@ -11,6 +11,7 @@ import (
 	"sync"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -79,34 +80,59 @@ func publishNewsToDevices(server *apitest.Server, serverURL string) {
 	moderator.Post("/moderation/news", apitest.JSON{"title": "Title", "body": "Body"}).RequireStatus(http.StatusCreated)
 }
 
+func countCompletedPages(server *apitest.Server) int {
+	return apitest.QueryValue[int](server, "SELECT count(*) FROM river_job WHERE kind = 'push_page' AND state = 'completed'")
+}
+
 func waitForAllPages(t *testing.T, server *apitest.Server) {
 	t.Helper()
-	faulttest.WaitUntil(t, "every push page is completed", func() bool {
-		return apitest.QueryValue[int](server, "SELECT count(*) FROM river_job WHERE kind = 'push_page' AND state = 'completed'") == pageCount
-	})
+	faulttest.WaitUntil(t, "every push page is completed", func() bool { return countCompletedPages(server) == pageCount })
 }
 
-// skipRescueDelay ages what a killed instance left, since River reads the system clock: its leadership and its running jobs.
-func skipRescueDelay(server *apitest.Server) {
-	server.ExecuteSQL(`
-		UPDATE river_leader SET elected_at = elected_at - interval '5 minutes', expires_at = expires_at - interval '5 minutes';
-		UPDATE river_job SET attempted_at = attempted_at - interval '5 minutes' WHERE state = 'running'`)
-}
-
-func TestSIGKILL_DuringFanOutReachesEachDeviceOnce(t *testing.T) {
-	server := newFixtureServer(t)
-	gateway, settings := startPushGateway(t, pageCount-pushWorkerCount)
+// killDuringFanOut leaves four pages running, and ends the leadership of the killed instance.
+func killDuringFanOut(t *testing.T, server *apitest.Server) (gateway *pushGateway, settings map[string]string) {
+	gateway, settings = startPushGateway(t, pageCount-pushWorkerCount)
 	process, serverURL := startProcess(t, server.Config.DatabaseURL, settings)
 	publishNewsToDevices(server, serverURL)
-	faulttest.WaitUntil(t, "two pages are sent and four hang", func() bool { return gateway.requestCount.Load() == pageCount })
-
+	faulttest.WaitUntil(t, "two pages are completed and four hang", func() bool {
+		return gateway.requestCount.Load() == pageCount && countCompletedPages(server) == pageCount-pushWorkerCount
+	})
 	process.kill()
-
 	gateway.acceptedRequestLimit.Store(math.MaxInt64)
-	skipRescueDelay(server)
+	server.ExecuteSQL("DELETE FROM river_leader")
+	return gateway, settings
+}
+
+// ageRunningJobs moves the start of jobCount running jobs back by age, since River reads the system clock.
+func ageRunningJobs(server *apitest.Server, jobCount int, age time.Duration) {
+	server.ExecuteSQL(`
+		UPDATE river_job SET attempted_at = attempted_at - $2::interval
+		WHERE id IN (SELECT id FROM river_job WHERE kind = 'push_page' AND state = 'running' LIMIT $1)`, jobCount, age)
+}
+
+func TestSIGKILL_DuringFanOutReachesEachDeviceOnceAfterTwoMinutes(t *testing.T) {
+	server := newFixtureServer(t)
+	gateway, settings := killDuringFanOut(t, server)
+	ageRunningJobs(server, pushWorkerCount, 2*time.Minute)
+
 	startProcess(t, server.Config.DatabaseURL, settings)
+
 	waitForAllPages(t, server)
 	gateway.assertEachDeviceIsPushedOnce(t)
+}
+
+func TestRescue_SkipsPageThatMayStillWaitForSlowGateway(t *testing.T) {
+	server := newFixtureServer(t)
+	_, settings := killDuringFanOut(t, server)
+	settings["PUSH_GATEWAY_TIMEOUT"] = "10m"
+	ageRunningJobs(server, pushWorkerCount, 9*time.Minute)
+	// The rescue of this page shows that River has examined all four.
+	ageRunningJobs(server, 1, time.Hour)
+
+	startProcess(t, server.Config.DatabaseURL, settings)
+
+	faulttest.WaitUntil(t, "the oldest page is completed", func() bool { return countCompletedPages(server) > pageCount-pushWorkerCount })
+	assert.Equal(t, 1, apitest.QueryValue[int](server, "SELECT count(*) FROM river_job WHERE kind = 'push_page' AND errors IS NOT NULL"))
 }
 
 func TestTwoInstances_ReachEachDeviceOnce(t *testing.T) {

@@ -48,7 +48,9 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer stopMetricsServer()
 
 	logger := a.dependencies.Logger
-	runner, err := jobs.NewRunner(a.DB, a.Jobs, logger)
+	// The SMTP timeout applies to a message, and again to the RSET after it.
+	maxCallDuration := max(a.config.PushGateway.Timeout, 2*a.config.SMTP.Timeout)
+	runner, err := jobs.NewRunner(a.DB, a.Jobs, maxCallDuration, logger)
 	if err != nil {
 		return err
 	}

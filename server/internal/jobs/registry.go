@@ -46,7 +46,7 @@ type Registry struct {
 // NewRegistry returns an empty registry.
 func NewRegistry() *Registry {
 	registry := &Registry{workers: river.NewWorkers()}
-	AddWorker(registry, registry.runTaskJob)
+	river.AddWorker(registry.workers, &taskWorker{registry: registry})
 	return registry
 }
 
@@ -77,8 +77,17 @@ type taskArgs struct {
 
 func (taskArgs) Kind() string { return "scheduled_task" }
 
-func (r *Registry) runTaskJob(ctx context.Context, job *river.Job[taskArgs]) error {
-	for _, task := range r.tasks {
+type taskWorker struct {
+	river.WorkerDefaults[taskArgs]
+	registry *Registry
+}
+
+// Timeout implements river.Worker. River rescues no job before its worker's timeout.
+func (*taskWorker) Timeout(*river.Job[taskArgs]) time.Duration { return taskTimeout }
+
+// Work implements river.Worker.
+func (w *taskWorker) Work(ctx context.Context, job *river.Job[taskArgs]) error {
+	for _, task := range w.registry.tasks {
 		if task.Name == job.Args.Name {
 			return task.Run(ctx)
 		}

@@ -22,16 +22,22 @@ const (
 	// maxWorkers applies to each queue.
 	maxWorkers      = 4
 	maxTaskAttempts = 5
-	jobTimeout      = 4 * time.Minute
-	// rescueDelay is the time after which the job of a killed instance runs again.
-	rescueDelay = 5 * time.Minute
+	minJobTimeout   = time.Minute
+	// taskTimeout replaces the job timeout for a Task, which can read whole tables.
+	taskTimeout = 4 * time.Minute
 )
 
 // Runner works the queue and, on the one instance that River elects, inserts the scheduled tasks.
 type Runner = river.Client[pgx.Tx]
 
 // NewRunner returns a stopped runner for the workers and tasks of registry.
-func NewRunner(db *database.DB, registry *Registry, logger *slog.Logger) (*Runner, error) {
+// maxCallDuration is the longest that a job waits for one call to an outside service.
+func NewRunner(db *database.DB, registry *Registry, maxCallDuration time.Duration, logger *slog.Logger) (*Runner, error) {
+	jobTimeout := max(minJobTimeout, maxCallDuration)
+	// River has no heartbeat: it runs a job again after rescueDelay, whether or not its instance was killed.
+	// A live job has ended by then, even if it started a call just before its timeout.
+	rescueDelay := 2 * jobTimeout
+
 	periodicJobs := make([]*river.PeriodicJob, len(registry.tasks))
 	for index, task := range registry.tasks {
 		periodicJobs[index] = river.NewPeriodicJob(task.Schedule, func() (river.JobArgs, *river.InsertOpts) {
