@@ -72,6 +72,19 @@ func TestLoadProductionSetup_NamesUnsafeSetting(t *testing.T) {
 	}
 }
 
+func TestLoadProductionSetup_NamesMalformedSetting(t *testing.T) {
+	for name, value := range map[string]string{
+		"DATABASE_MAX_CONNECTIONS": "many", "TRUSTED_PROXIES": "127.0.0.1", "SMTP_TIMEOUT": "30", "PUSH_GATEWAY_TIMEOUT": "60",
+	} {
+		environment := buildEnvironment(t)
+		environment[name] = value
+
+		_, _, err := loadProductionSetup(environment)
+
+		assert.ErrorContains(t, err, name)
+	}
+}
+
 func TestServe_SendsHSTS(t *testing.T) {
 	server := newFixtureServer(t)
 	_, serverURL := startProcess(t, server.Config.DatabaseURL, nil)

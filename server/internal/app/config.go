@@ -4,8 +4,10 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"maps"
 	"net/netip"
 	"net/url"
+	"slices"
 
 	"github.com/caarlos0/env/v11"
 
@@ -42,6 +44,9 @@ type Config struct {
 
 // ParseConfig reads the settings from environment, which maps variable names to values.
 func ParseConfig(environment map[string]string) (Config, error) {
+	if err := checkSettingFormats(environment); err != nil {
+		return Config{}, err
+	}
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
 		return Config{}, err
@@ -59,4 +64,16 @@ func ParseConfig(environment map[string]string) (Config, error) {
 	}
 	config.PublicURL = publicURL.Scheme + "://" + publicURL.Host
 	return config, nil
+}
+
+// checkSettingFormats parses each variable alone, because the error of package env names only the struct field.
+func checkSettingFormats(environment map[string]string) error {
+	var failures []error
+	for _, name := range slices.Sorted(maps.Keys(environment)) {
+		_, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: environment[name]}})
+		if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+			failures = append(failures, fmt.Errorf("parse %s: %w", name, parseError.Err))
+		}
+	}
+	return errors.Join(failures...)
 }
