@@ -89,6 +89,16 @@ func TestRecordClosingSoon_SelectsOpenInitiativesWithAWeekLeft(t *testing.T) {
 	}
 }
 
+func TestRecordClosingSoon_SendsNothingEarlyOnStartAtNight(t *testing.T) {
+	server := apitest.NewServer(t)
+	server.Clock.FreezeAt(time.Date(2027, time.January, 10, 3, 0, 0, 0, calendar.Riga))
+	server.CreateInitiative(fixtures.Initiative{Deadline: getDeadlineInDays(7)})
+
+	server.RunScheduledTasks()
+
+	assert.Zero(t, countReminders(server))
+}
+
 func TestRecordClosingSoon_DoesNotRepeatOnTheNextDay(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.CreateInitiative(fixtures.Initiative{Deadline: getDeadlineInDays(7)})

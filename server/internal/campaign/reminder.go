@@ -25,9 +25,14 @@ func (s *Service) RegisterJobs(registry *jobs.Registry) {
 // An initiative gets one such event, even if its deadline is extended afterwards.
 func (s *Service) RecordClosingSoon(ctx context.Context) error {
 	now := s.Clock.Now()
+	reminderDate := calendar.GetDate(now)
+	// The task also runs on start, which may be at night. Today's reminders then wait for reminderHour.
+	if now.In(calendar.Riga).Hour() < reminderHour {
+		reminderDate = reminderDate.AddDate(0, 0, -1)
+	}
 	initiativeIDs, err := s.DB.ListInitiativesClosingSoon(ctx, database.ListInitiativesClosingSoonParams{
 		Now:            now,
-		LatestDeadline: calendar.GetDeadline(calendar.GetDate(now).AddDate(0, 0, reminderDayCount)),
+		LatestDeadline: calendar.GetDeadline(reminderDate.AddDate(0, 0, reminderDayCount)),
 	})
 	if err != nil {
 		return fmt.Errorf("list initiatives closing soon: %w", err)
