@@ -35,6 +35,11 @@ func (p *Provider) GenerateNonce() string {
 	return rand.Text()
 }
 
+// UsesForm implements identity.Provider.
+func (p *Provider) UsesForm() bool {
+	return false
+}
+
 // BuildRequest implements identity.Provider. The page is on the same host as the callback.
 func (p *Provider) BuildRequest(attempt identity.Attempt, _ time.Time) (identity.Request, error) {
 	pageURL := strings.Replace(attempt.CallbackURL, "/identity/callback/", "/dev/identity/", 1)

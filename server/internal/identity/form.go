@@ -27,7 +27,7 @@ func (s *Service) BuildFormPage(ctx context.Context, identitySessionID uuid.UUID
 		return FormPage{}, fmt.Errorf("get identity session %s: %w", identitySessionID, database.RefuseIfNoRows(err))
 	}
 	provider, isOffered := s.Providers[identitySession.Method]
-	if !isOffered {
+	if !isOffered || !provider.UsesForm() {
 		return FormPage{}, refusal.ErrNotFound
 	}
 	now := s.Clock.Now()
@@ -39,9 +39,6 @@ func (s *Service) BuildFormPage(ctx context.Context, identitySessionID uuid.UUID
 	request, err := provider.BuildRequest(attempt, now)
 	if err != nil {
 		return FormPage{}, fmt.Errorf("build %s request: %w", identitySession.Method, err)
-	}
-	if len(request.Form) == 0 {
-		return FormPage{}, refusal.ErrNotFound
 	}
 	return FormPage{Method: identitySession.Method, Attempt: attempt, Request: request}, nil
 }

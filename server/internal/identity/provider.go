@@ -29,6 +29,8 @@ var ErrCancelled = errors.New("identification cancelled at the provider")
 type Provider interface {
 	// GenerateNonce returns a random value in the format that the protocol allows.
 	GenerateNonce() string
+	// UsesForm reports whether the request is a form, which the browser posts from a page of ours.
+	UsesForm() bool
 	// BuildRequest returns the request that the person's browser sends to the provider.
 	BuildRequest(attempt Attempt, now time.Time) (Request, error)
 	// ReadNonce returns the unverified Attempt.Nonce that callback values carry, or "" if the protocol has none.
@@ -44,7 +46,7 @@ type Attempt struct {
 	Language    database.Language
 }
 
-// Request is a GET of URL, or a form POST to it if Form is not empty.
+// Request is a GET of URL, or a form POST to it if the provider uses a form.
 type Request struct {
 	URL  string
 	Form url.Values

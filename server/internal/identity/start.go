@@ -54,16 +54,18 @@ func (s *Service) StartIdentification(ctx context.Context, request StartRequest)
 	if err != nil {
 		return StartedIdentification{}, fmt.Errorf("create identity session: %w", err)
 	}
+	started := StartedIdentification{ID: identitySession.ID, ExpiresAt: getExpiryTime(identitySession)}
+	if provider.UsesForm() {
+		// An in-app browser can only open a URL, so a page of ours builds and posts the form.
+		started.ProviderURL = request.PublicURL + "/identity/sessions/" + identitySession.ID.String() + "/form"
+		return started, nil
+	}
 	providerRequest, err := provider.BuildRequest(buildAttempt(identitySession, request.PublicURL), now)
 	if err != nil {
 		return StartedIdentification{}, fmt.Errorf("build %s request: %w", request.Method, err)
 	}
-	providerURL := providerRequest.URL
-	if len(providerRequest.Form) > 0 {
-		// An in-app browser can only open a URL, so a page of ours posts the form.
-		providerURL = request.PublicURL + "/identity/sessions/" + identitySession.ID.String() + "/form"
-	}
-	return StartedIdentification{ID: identitySession.ID, ProviderURL: providerURL, ExpiresAt: getExpiryTime(identitySession)}, nil
+	started.ProviderURL = providerRequest.URL
+	return started, nil
 }
 
 func buildAttempt(identitySession database.IdentitySession, publicURL string) Attempt {

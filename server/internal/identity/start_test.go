@@ -2,6 +2,7 @@ package identity_test
 
 import (
 	"net/http"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -52,6 +53,27 @@ func TestCreateIdentitySession_ChecksReturnURLAgainstAllowlist(t *testing.T) {
 
 		assert.Equal(t, expectedStatusCode, response.StatusCode, "return_url %q", returnURL)
 	}
+}
+
+// countingBank counts its requests, each of which costs a real bank's adapter an RSA signature.
+type countingBank struct {
+	seb.Provider
+	requestCount atomic.Int32
+}
+
+func (b *countingBank) BuildRequest(attempt identity.Attempt, now time.Time) (identity.Request, error) {
+	b.requestCount.Add(1)
+	return b.Provider.BuildRequest(attempt, now)
+}
+
+func TestBankIdentification_BuildsOneRequest(t *testing.T) {
+	bank := &countingBank{}
+	server := apitest.NewServer(t, identitytest.WithProviders(map[identity.Method]identity.Provider{identity.MethodSEB: bank}))
+
+	flow := identitytest.StartFlow(t, server, identity.MethodSEB)
+	flow.Browser.Get(flow.ProviderURL)
+
+	assert.EqualValues(t, 1, bank.requestCount.Load())
 }
 
 func TestFormPage_SetsCookieForCrossSitePost(t *testing.T) {

@@ -18,6 +18,11 @@ const (
 	amaiNamespace      = "http://online.citadele.lv/XMLSchemas/amai/"
 )
 
+// UsesForm implements identity.Provider.
+func (Provider) UsesForm() bool {
+	return true
+}
+
 // BuildRequest implements identity.Provider.
 func (p Provider) BuildRequest(attempt identity.Attempt, now time.Time) (identity.Request, error) {
 	document := p.buildRequestDocument(attempt, now)

@@ -57,6 +57,11 @@ func (Provider) GenerateNonce() string {
 	return rand.Text()
 }
 
+// UsesForm implements identity.Provider.
+func (Provider) UsesForm() bool {
+	return false
+}
+
 // BuildRequest implements identity.Provider.
 func (p Provider) BuildRequest(attempt identity.Attempt, _ time.Time) (identity.Request, error) {
 	options := []oauth2.AuthCodeOption{

@@ -48,6 +48,11 @@ func (Provider) GenerateNonce() string {
 	return rand.Text()
 }
 
+// UsesForm implements identity.Provider.
+func (Provider) UsesForm() bool {
+	return true
+}
+
 // BuildRequest implements identity.Provider. The bank takes the callback URL from the contract.
 func (p Provider) BuildRequest(attempt identity.Attempt, _ time.Time) (identity.Request, error) {
 	return identity.Request{URL: p.URL, Form: url.Values{

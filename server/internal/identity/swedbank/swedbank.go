@@ -53,6 +53,11 @@ func (Provider) GenerateNonce() string {
 	return banklink.GenerateNumericNonce()
 }
 
+// UsesForm implements identity.Provider.
+func (Provider) UsesForm() bool {
+	return true
+}
+
 // BuildRequest implements identity.Provider.
 func (p Provider) BuildRequest(attempt identity.Attempt, now time.Time) (identity.Request, error) {
 	form := url.Values{
