@@ -114,23 +114,26 @@ func (query *listQuery) addCondition(condition string, arguments ...any) {
 	query.conditions = append(query.conditions, condition)
 }
 
+// addFilter and addCursor put a value in a subquery to hide it from the planner. PostgreSQL otherwise plans some
+// combinations again for every request, which takes longer than running them. The status and the search stay
+// visible, since a rare value needs another index than a common one.
 func (query *listQuery) addFilter(filter InitiativeFilter) {
 	query.addCondition("status <> 'removed'")
 	if filter.SignableAt != nil {
 		// PostgreSQL tests a range inside the sort order's index, but IN only after it has read the row.
-		query.addCondition("status BETWEEN 'collecting' AND 'threshold_reached' AND deadline > ?", *filter.SignableAt)
+		query.addCondition("status BETWEEN 'collecting' AND 'threshold_reached' AND deadline > (SELECT ?::timestamptz)", *filter.SignableAt)
 	}
 	if filter.Status != nil {
 		query.addCondition("status = ?", *filter.Status)
 	}
 	if filter.TargetType != nil {
-		query.addCondition("target_type = ?", *filter.TargetType)
+		query.addCondition("target_type = (SELECT ?::target_type)", *filter.TargetType)
 	}
 	if filter.MunicipalityID != nil {
-		query.addCondition("municipality_id = ?", *filter.MunicipalityID)
+		query.addCondition("municipality_id = (SELECT ?::integer)", *filter.MunicipalityID)
 	}
 	if filter.Topic != nil {
-		query.addCondition("topic = ?", *filter.Topic)
+		query.addCondition("topic = (SELECT ?::topic)", *filter.Topic)
 	}
 	if filter.Search != "" {
 		// Any prefix matches a title, for search as the user types. In the long texts, short prefixes are noise.
@@ -144,13 +147,13 @@ func (query *listQuery) addFilter(filter InitiativeFilter) {
 func (query *listQuery) addCursor(sort InitiativeSort, cursor pagination.Cursor) {
 	switch sort {
 	case SortTrending:
-		query.addCondition("(trending_score, id) < (?::bigint, ?)", cursor.SortKey, cursor.ID)
+		query.addCondition("(trending_score, id) < ((SELECT ?::bigint), ?)", cursor.SortKey, cursor.ID)
 	case SortNewest:
-		query.addCondition("(published_at, id) < (?, ?)", cursor.GetTime(), cursor.ID)
+		query.addCondition("(published_at, id) < ((SELECT ?::timestamptz), ?)", cursor.GetTime(), cursor.ID)
 	case SortMostSigned:
-		query.addCondition("signature_count_bucket <= get_count_bucket(?)", cursor.SortKey)
-		query.addCondition("(signature_count, id) < (?::bigint, ?)", cursor.SortKey, cursor.ID)
+		query.addCondition("signature_count_bucket <= (SELECT get_count_bucket(?))", cursor.SortKey)
+		query.addCondition("(signature_count, id) < ((SELECT ?::bigint), ?)", cursor.SortKey, cursor.ID)
 	case SortClosingSoon:
-		query.addCondition("(deadline, id) > (?, ?)", cursor.GetTime(), cursor.ID)
+		query.addCondition("(deadline, id) > ((SELECT ?::timestamptz), ?)", cursor.GetTime(), cursor.ID)
 	}
 }
