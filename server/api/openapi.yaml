@@ -85,6 +85,7 @@ paths:
       summary: Show the page that posts the request form to a bank
       description: This is a bank's `provider_url`. It sets the cookie that ties a response with no nonce to the identity session.
       tags: [browser]
+      x-rate-limit: 300
       parameters:
         - $ref: '#/components/parameters/ID'
       responses:

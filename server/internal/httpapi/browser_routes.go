@@ -11,22 +11,28 @@ import (
 )
 
 // addBrowserRoutes adds the operations tagged "browser", which have no generated handler.
-func (h *Handlers) addBrowserRoutes(router chi.Router) {
-	router = router.With(h.refuseOversizedBody)
+func (h *Handlers) addBrowserRoutes(router chi.Router, operations map[operationKey]operation) {
+	router = router.With(h.newBrowserLimitMiddleware(operations))
 	router.Get("/static/{name}", webpage.ServeStaticFile)
 	h.addIdentityBrowserRoutes(router)
 	h.addCampaignBrowserRoutes(router.With(h.refuseNULInQuery))
 	h.addEmailBrowserRoutes(router.With(applyDefaultTimeout))
 }
 
-func (h *Handlers) refuseOversizedBody(next http.Handler) http.Handler {
-	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		if r.ContentLength > defaultMaxBodyBytes {
-			h.writeError(w, r, refusal.ErrTooLarge)
-			return
-		}
-		next.ServeHTTP(w, r)
-	})
+// newBrowserLimitMiddleware enforces the routed operation's rate limit, and the default body limit.
+func (h *Handlers) newBrowserLimitMiddleware(operations map[operationKey]operation) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+			switch {
+			case operations[operationKey{r.Method, getRoutePattern(r)}].isOverRateLimit(w, r):
+				h.writeError(w, r, refusal.ErrRateLimited)
+			case r.ContentLength > defaultMaxBodyBytes:
+				h.writeError(w, r, refusal.ErrTooLarge)
+			default:
+				next.ServeHTTP(w, r)
+			}
+		})
+	}
 }
 
 func (h *Handlers) refuseNULInQuery(next http.Handler) http.Handler {

@@ -101,6 +101,18 @@ func TestRateLimit_CountsEachUserSeparately(t *testing.T) {
 	server.SignInCitizen().SignInitiative(uuid.New()).RequireStatus(http.StatusNotFound)
 }
 
+func TestRateLimit_AppliesToBankFormPage(t *testing.T) {
+	const formPageLimit = 300
+	visitor := apitest.NewServer(t, apitest.WithRateLimits()).NewVisitor()
+
+	var statusCodes []int
+	for range 2*formPageLimit + 1 {
+		statusCodes = append(statusCodes, visitor.Get("/identity/sessions/"+uuid.NewString()+"/form").StatusCode)
+	}
+
+	assert.Contains(t, statusCodes, http.StatusTooManyRequests)
+}
+
 // countRateLimited sends more token exchanges than the limit, each with another X-Forwarded-For address.
 func countRateLimited(server *apitest.Server) (limitedCount int) {
 	for index := range 2*tokenExchangeLimit + 1 {

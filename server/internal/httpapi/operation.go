@@ -41,6 +41,10 @@ type operation struct {
 	rateLimiter RateLimiter
 }
 
+func (o operation) isOverRateLimit(w http.ResponseWriter, r *http.Request) bool {
+	return o.rateLimiter != nil && o.rateLimiter(w, r, getCallerKey(r))
+}
+
 type operationKey struct {
 	method, path string
 }
@@ -128,7 +132,7 @@ func (h *Handlers) checkRequest(w http.ResponseWriter, r *http.Request, routed o
 	if err := h.authorizeRequest(r, routed.access); err != nil {
 		return err
 	}
-	if routed.rateLimiter != nil && routed.rateLimiter(w, r, getCallerKey(r)) {
+	if routed.isOverRateLimit(w, r) {
 		return refusal.ErrRateLimited
 	}
 	if r.ContentLength > routed.maxBodyBytes {

@@ -44,7 +44,7 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 		writeRefusal(w, r, http.StatusMethodNotAllowed, &refusal.Error{Code: "method_not_allowed"})
 	})
 
-	handlers.addBrowserRoutes(router)
+	handlers.addBrowserRoutes(router, operations)
 
 	strictHandler := NewStrictHandlerWithOptions(handlers, nil, StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  handlers.writeMalformedRequest,
