@@ -9,6 +9,7 @@ import (
 	"io"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"rosini.lv/server/internal/calendar"
 )
@@ -19,6 +20,8 @@ const (
 	separator     = ';'
 	// formulaPrefixes are the characters with which a spreadsheet starts to evaluate a cell.
 	formulaPrefixes = "=+-@"
+	// bufferBytes replaces the 4,096 of package csv, with which a download spends its time in system calls.
+	bufferBytes = 64 << 10
 )
 
 // Cell is a value that is safe to open. Only the Format functions create one.
@@ -28,7 +31,7 @@ type Cell struct {
 
 // FormatText returns a text cell. Text that a spreadsheet would evaluate gets a leading apostrophe.
 func FormatText(text string) Cell {
-	if strings.IndexAny(strings.TrimSpace(text), formulaPrefixes) == 0 {
+	if firstRune, _ := utf8.DecodeRuneInString(strings.TrimSpace(text)); strings.ContainsRune(formulaPrefixes, firstRune) {
 		return Cell{"'" + text}
 	}
 	return Cell{text}
@@ -71,7 +74,7 @@ func NewWriter(output io.Writer, columnNames ...string) (*Writer, error) {
 	if _, err := io.WriteString(output, byteOrderMark); err != nil {
 		return nil, fmt.Errorf("write byte order mark: %w", err)
 	}
-	csvWriter := csv.NewWriter(output)
+	csvWriter := csv.NewWriter(bufio.NewWriterSize(output, bufferBytes))
 	csvWriter.Comma = separator
 	csvWriter.UseCRLF = true
 	if err := csvWriter.Write(columnNames); err != nil {
