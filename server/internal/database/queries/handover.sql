@@ -1,6 +1,7 @@
 -- name: CountHandoverRows :one
-SELECT count(*) - count(user_id) AS anonymized_count, count(sealed_personal_code) AS sealed_code_count
-FROM signatures WHERE initiative_id = @initiative_id;
+SELECT
+    (SELECT count(*) FROM signatures WHERE signatures.initiative_id = @initiative_id AND user_id IS NULL)::integer AS anonymized_count,
+    (SELECT count(*) FROM signatures WHERE signatures.initiative_id = @initiative_id AND sealed_personal_code IS NOT NULL) AS sealed_code_count;
 
 -- name: ListHandoverRows :many
 SELECT page.personal_code_hash, page.sealed_personal_code, page.method, page.affirmations, page.signed_at,
