@@ -54,3 +54,18 @@ func TestMigrate_SumsExistingPaymentsByRigaMonth(t *testing.T) {
 		{MonthStart: time.Date(2027, time.January, 1, 0, 0, 0, 0, time.UTC), PaymentCount: 2, OneTimeCents: 1200},
 	}, totals)
 }
+
+func TestMigrate_SumsExistingActiveMonthlyDonations(t *testing.T) {
+	db := migrateFromVersion(t, 12, `
+		INSERT INTO users (personal_code_hash, full_name, display_name, language, identified_at, id_method, created_at)
+		VALUES ('a', 'Anna Liepa', 'Anna L.', 'lv', now(), 'bank_1', now());
+		INSERT INTO donations (user_id, kind, amount_cents, status, idempotency_key, request_digest, language, created_at)
+		SELECT id, kind::donation_kind, amount_cents, status::donation_status, amount_cents, '', 'lv', now()
+		FROM users, (VALUES ('monthly', 500, 'succeeded'), ('monthly', 1300, 'failed'), ('one_time', 2500, 'succeeded'))
+			AS donated (kind, amount_cents, status)`)
+
+	totals, err := db.GetActiveMonthlyTotals(t.Context())
+
+	require.NoError(t, err)
+	assert.Equal(t, database.ActiveMonthlyTotal{DonationCount: 1, TotalCents: 500}, totals)
+}

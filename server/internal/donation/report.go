@@ -21,20 +21,20 @@ var ledgerColumns = []string{"time", "amount", "currency", "status", "kind", "pe
 
 // Totals is the staff's overview of card donations.
 type Totals struct {
-	ActiveMonthly database.GetActiveMonthlyTotalsRow
+	ActiveMonthly database.ActiveMonthlyTotal
 	Months        []database.DonationMonthTotal
 }
 
-// GetTotals sums the succeeded payments of each of the last 24 months in Riga, and the active monthly donations.
+// GetTotals returns the sums of the succeeded payments of each of the last 24 months in Riga, and of the active monthly donations.
 func (s *Service) GetTotals(ctx context.Context) (Totals, error) {
 	activeMonthly, err := s.DB.GetActiveMonthlyTotals(ctx)
 	if err != nil {
-		return Totals{}, fmt.Errorf("sum active monthly donations: %w", err)
+		return Totals{}, fmt.Errorf("get totals of active monthly donations: %w", err)
 	}
 	year, month, _ := calendar.GetDate(s.Clock.Now()).Date()
 	months, err := s.DB.ListMonthTotals(ctx, time.Date(year, month-totalsMonthCount+1, 1, 0, 0, 0, 0, time.UTC))
 	if err != nil {
-		return Totals{}, fmt.Errorf("sum payments by month: %w", err)
+		return Totals{}, fmt.Errorf("list month totals: %w", err)
 	}
 	return Totals{ActiveMonthly: activeMonthly, Months: months}, nil
 }

@@ -75,8 +75,12 @@ func newLedgerFixture(t *testing.T) fixture {
 	return f
 }
 
+func getTotals(f fixture) httpapi.DonationTotals {
+	return apitest.DecodeBody[httpapi.DonationTotals](f.SignInModerator().Get("/moderation/donation-totals"), http.StatusOK)
+}
+
 func TestGetTotals_SumsSucceededPaymentsByRigaMonth(t *testing.T) {
-	response := newLedgerFixture(t).SignInModerator().Get("/moderation/donation-totals")
+	totals := getTotals(newLedgerFixture(t))
 
 	expected := httpapi.DonationTotals{
 		ActiveMonthlyCount: 1,
@@ -86,11 +90,33 @@ func TestGetTotals_SumsSucceededPaymentsByRigaMonth(t *testing.T) {
 			{Month: "2027-01", PaymentCount: 1, MonthlyCents: 500},
 		},
 	}
-	assert.Equal(t, expected, apitest.DecodeBody[httpapi.DonationTotals](response, http.StatusOK))
+	assert.Equal(t, expected, totals)
 }
 
-func getMonthTotals(f fixture) []httpapi.DonationMonthTotal {
-	return apitest.DecodeBody[httpapi.DonationTotals](f.SignInModerator().Get("/moderation/donation-totals"), http.StatusOK).Months
+func TestGetTotals_ExcludesCancelledMonthlyDonation(t *testing.T) {
+	f, donor, created := newMonthlyFixture(t)
+	createDonation(f.SignInCitizen(), "monthly", 1000)
+
+	cancelDonation(donor, created)
+
+	assert.EqualValues(t, 1, getTotals(f).ActiveMonthlyCount)
+	assert.EqualValues(t, 1000, getTotals(f).ActiveMonthlyCents)
+}
+
+func TestGetTotals_ExcludesMonthlyDonationOfDeletedUser(t *testing.T) {
+	f, donor, _ := newMonthlyFixture(t)
+
+	f.ExecuteSQL("DELETE FROM users WHERE id = $1", donor.UserID)
+
+	assert.Zero(t, getTotals(f).ActiveMonthlyCount)
+}
+
+func TestGetTotals_CountsRenewedMonthlyDonationOnce(t *testing.T) {
+	f, _, _ := newMonthlyFixture(t)
+
+	f.runTasksOn("2027-02-10")
+
+	assert.EqualValues(t, 1, getTotals(f).ActiveMonthlyCount)
 }
 
 func TestGetTotals_AddsRenewalToItsMonth(t *testing.T) {
@@ -98,7 +124,7 @@ func TestGetTotals_AddsRenewalToItsMonth(t *testing.T) {
 
 	f.runTasksOn("2027-02-10")
 
-	assert.Equal(t, httpapi.DonationMonthTotal{Month: "2027-02", PaymentCount: 2, OneTimeCents: 2500, MonthlyCents: 500}, getMonthTotals(f)[0])
+	assert.Equal(t, httpapi.DonationMonthTotal{Month: "2027-02", PaymentCount: 2, OneTimeCents: 2500, MonthlyCents: 500}, getTotals(f).Months[0])
 }
 
 func TestGetTotals_OmitsMonthWhosePaymentsAreCorrectedToFailed(t *testing.T) {
@@ -106,7 +132,7 @@ func TestGetTotals_OmitsMonthWhosePaymentsAreCorrectedToFailed(t *testing.T) {
 
 	f.ExecuteSQL("UPDATE donation_payments SET status = 'failed' WHERE period_start = '2027-02-01'")
 
-	assert.Equal(t, []httpapi.DonationMonthTotal{{Month: "2027-01", PaymentCount: 1, MonthlyCents: 500}}, getMonthTotals(f))
+	assert.Equal(t, []httpapi.DonationMonthTotal{{Month: "2027-01", PaymentCount: 1, MonthlyCents: 500}}, getTotals(f).Months)
 }
 
 func TestGetTotals_OmitsMonthsBeforeTheLast24(t *testing.T) {
@@ -114,7 +140,7 @@ func TestGetTotals_OmitsMonthsBeforeTheLast24(t *testing.T) {
 
 	f.Clock.FreezeAt(time.Date(2029, time.January, 15, 0, 0, 0, 0, time.UTC))
 
-	assert.Equal(t, []httpapi.DonationMonthTotal{{Month: "2027-02", PaymentCount: 1, OneTimeCents: 2500}}, getMonthTotals(f))
+	assert.Equal(t, []httpapi.DonationMonthTotal{{Month: "2027-02", PaymentCount: 1, OneTimeCents: 2500}}, getTotals(f).Months)
 }
 
 func readLedger(t *testing.T, f fixture, query string) [][]string {

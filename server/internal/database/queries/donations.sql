@@ -96,8 +96,7 @@ JOIN donation_payments payments ON payments.donation_id = donations.id
 WHERE donations.user_id = @user_id::uuid;
 
 -- name: GetActiveMonthlyTotals :one
-SELECT count(*) AS donation_count, coalesce(sum(amount_cents), 0)::bigint AS total_cents
-FROM donations WHERE kind = 'monthly' AND status = 'succeeded';
+SELECT * FROM active_monthly_totals;
 
 -- name: ListMonthTotals :many
 SELECT * FROM donation_month_totals WHERE month_start >= @first_month_start AND payment_count > 0 ORDER BY month_start DESC;
