@@ -19,16 +19,15 @@ const share = {
 
 /** Saves the file as a browser download. */
 const fileExport = {
-  async exportFile({ fileName, url, headers }) {
-    const response = await fetch(url, { headers });
-    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-
+  async shareFile({ fileName, mimeType, bytes }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(await response.blob());
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  // A download belongs to the browser, so the preview has no file to delete.
+  async deleteFiles() {},
 };
 
 /** Returns a `File`, since a browser's `FormData` cannot upload a URI. */

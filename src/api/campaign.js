@@ -8,6 +8,7 @@ import {
 
 import { inspectReceiptList } from '../utils/receipts';
 import { apiClient, fetchJson } from './client';
+import { useFileExport } from './fileExport';
 import { updateCachedInitiative } from './initiatives';
 import { getItems } from './pagination';
 import { initiativeKeys } from './queryKeys';
@@ -66,6 +67,15 @@ export function useReceiptCheck(initiativeId) {
       return inspectReceiptList({ listText, receiptCode, detailBefore, detailAfter });
     },
   });
+}
+
+/** Downloads the QR code of an initiative's public link, and opens the share sheet for the file. */
+export function useExportQrCode(initiativeId) {
+  return useFileExport(() => ({
+    fileName: 'rosini-qr.svg',
+    mimeType: 'image/svg+xml',
+    path: `/i/${initiativeId}/qr.svg`,
+  }));
 }
 
 /** Withdraws the user's signature with `mutate()`, and shows the new count on every screen. */

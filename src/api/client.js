@@ -1,4 +1,4 @@
-import { create as createAxios, isCancel } from 'axios';
+import { AxiosError, create as createAxios, isCancel } from 'axios';
 
 import i18n from '../i18n';
 import { endSession, useSessionStore } from '../stores/sessionStore';
@@ -15,8 +15,7 @@ const GATEWAY_STATUSES = [502, 503, 504];
  */
 export const apiClient = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 
-/** Returns the language and authorization headers, for downloads that bypass `apiClient`. */
-export function getRequestHeaders({ anonymous = false } = {}) {
+function getRequestHeaders({ anonymous = false } = {}) {
   const { token } = useSessionStore.getState();
   return {
     'Accept-Language': i18n.language,
@@ -28,6 +27,47 @@ export function getRequestHeaders({ anonymous = false } = {}) {
 export async function fetchJson(path, options) {
   const response = await apiClient.get(path, options);
   return response.data;
+}
+
+/** Decodes the JSON of a refusal, which arrives as bytes like the file that was requested. */
+function decodeFileResponse(buffer, headers, status) {
+  const bytes = new Uint8Array(buffer);
+  const isRefusal = status >= 400 && headers.hasContentType('application/json');
+  return isRefusal ? JSON.parse(new TextDecoder().decode(bytes)) : bytes;
+}
+
+/**
+ * Sends a GET request and resolves to the response body as a `Uint8Array`. A large file can take
+ * minutes, so the timeout limits the time without progress and not the whole request.
+ */
+export async function fetchFile(path, options) {
+  const controller = new AbortController();
+  let stallTimer;
+
+  function restartStallTimer() {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  }
+
+  restartStallTimer();
+  try {
+    const response = await apiClient.get(path, {
+      responseType: 'arraybuffer',
+      transformResponse: decodeFileResponse,
+      timeout: 0,
+      signal: controller.signal,
+      onDownloadProgress: restartStallTimer,
+      ...options,
+    });
+    return response.data;
+  } catch (error) {
+    if (isCancel(error)) {
+      return handleResponseError(new AxiosError('Download stalled', AxiosError.ETIMEDOUT));
+    }
+    throw error;
+  } finally {
+    clearTimeout(stallTimer);
+  }
 }
 
 function usesCurrentToken(request) {

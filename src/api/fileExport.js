@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext';
-import { getRequestHeaders } from './client';
+import { getSessionUserId } from '../stores/sessionStore';
+import { fetchFile } from './client';
 
 /**
  * Returns a mutation that downloads a file with the user's token, and opens the share sheet for it.
@@ -9,13 +10,17 @@ import { getRequestHeaders } from './client';
  * @param {(variables: *) => {path: string, fileName: string, mimeType: string}} describeFile
  */
 export function useFileExport(describeFile) {
-  const { apiUrl, fileExport } = useServices();
+  const { fileExport } = useServices();
 
   return useMutation({
-    mutationFn(variables) {
+    async mutationFn(variables) {
       const { path, fileName, mimeType } = describeFile(variables);
-      const headers = getRequestHeaders();
-      return fileExport.exportFile({ fileName, mimeType, url: apiUrl + path, headers });
+      const userId = getSessionUserId();
+      const bytes = await fetchFile(path);
+      // A download that outlasts a sign-out must not leave the user's data on the phone.
+      if (getSessionUserId() === userId) {
+        await fileExport.shareFile({ fileName, mimeType, bytes });
+      }
     },
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { createVersionedItem } from '../utils/versionedItem';
-import { useSessionStore } from './sessionStore';
+import { getSessionUserId } from './sessionStore';
 
 /**
  * The card donation in progress. An attempt is stored before it is sent, and no other can start
@@ -46,7 +46,7 @@ export async function startAttempt({ paymentSheet, secureStorage }, amountCents,
     if (nonce) {
       const attempt = {
         idempotencyKey: randomUUID(),
-        userId: useSessionStore.getState().user?.id ?? null,
+        userId: getSessionUserId(),
         body: { kind: formValues.kind, amount_cents: amountCents, nonce },
         formValues,
       };

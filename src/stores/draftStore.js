@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { createVersionedItem } from '../utils/versionedItem';
-import { useSessionStore } from './sessionStore';
+import { getSessionUserId, useSessionStore } from './sessionStore';
 
 const FORMAT_VERSION = 1;
 
@@ -34,7 +34,6 @@ export const useDraftStore = create(() => ({
 }));
 
 const getStoragePrefix = (userId) => `drafts/${userId}/`;
-const getSessionUserId = () => useSessionStore.getState().user?.id ?? null;
 
 // Each draft is an item of its own, so an unreadable one is never overwritten and affects no other.
 const createDraftItem = (storageKey) =>

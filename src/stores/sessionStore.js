@@ -43,9 +43,14 @@ export function endSession() {
 
 /** Replaces the signed-in user's profile. A late response about another user is ignored. */
 export function updateSessionUser(user) {
-  if (useSessionStore.getState().user?.id === user.id) {
+  if (getSessionUserId() === user.id) {
     useSessionStore.setState({ user });
   }
+}
+
+/** Returns the signed-in user's id, or null. */
+export function getSessionUserId() {
+  return useSessionStore.getState().user?.id ?? null;
 }
 
 /** Returns the signed-in user, or null. */

@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import { getErrorMessage } from '../api/ApiError';
+import i18n from '../i18n';
+
 export const useSnackbarStore = create(() => ({
   id: 0,
   message: '',
@@ -15,6 +18,13 @@ export const useSnackbarStore = create(() => ({
  */
 export function showSnackbar(message, action = null) {
   useSnackbarStore.setState(({ id }) => ({ id: id + 1, message, action, visible: true }));
+}
+
+/** Shows why a request failed, with Retry. The API client reports an expired token itself. */
+export function showRetrySnackbar(error, onRetry) {
+  if (error.code !== 'unauthenticated') {
+    showSnackbar(getErrorMessage(error), { label: i18n.t('common.retry'), onPress: onRetry });
+  }
 }
 
 export function hideSnackbar() {

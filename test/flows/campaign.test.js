@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { toRigaDate } from '../../src/utils/dates';
 import { press, renderInitiative } from '../jest/actions';
 import { api, renderApp } from '../jest/renderApp';
+import { waitForSharedFile } from '../jest/sharedFile';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -132,13 +133,21 @@ describe('share sheet', () => {
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(initiative.share_url);
   });
 
-  test('shows why the QR code was not saved', async () => {
-    const exportFile = jest.fn().mockRejectedValue(new Error('download failed'));
-    await openShareSheet({ fileExport: { exportFile } });
+  test('saves the QR code', async () => {
+    const initiative = await openShareSheet();
 
     await press('Save QR code');
 
-    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+    expect((await waitForSharedFile()).text).toBe(`<svg id="${initiative.id}"/>`);
+  });
+
+  test('shows why the QR code was not saved', async () => {
+    api.refuse('getShareQRCode', { message: 'Server fault' });
+    await openShareSheet();
+
+    await press('Save QR code');
+
+    expect(await screen.findByText('Server fault')).toBeOnTheScreen();
   });
 });
 

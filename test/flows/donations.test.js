@@ -3,6 +3,7 @@ import * as Clipboard from 'expo-clipboard';
 
 import { press } from '../jest/actions';
 import { api, renderApp } from '../jest/renderApp';
+import { waitForSharedFile } from '../jest/sharedFile';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -130,12 +131,12 @@ describe('Profile', () => {
 });
 
 describe('the ledger', () => {
-  async function renderLedger(fileExport) {
+  async function renderLedger() {
     api.donations.totals.months = [
       { month: '2027-01', payment_count: 3, one_time_cents: 3500, monthly_cents: 550 },
     ];
     const user = api.users.create({ role: 'moderator' });
-    await renderApp({ user, url: 'rosini://moderation/donations', services: { fileExport } });
+    await renderApp({ user, url: 'rosini://moderation/donations' });
   }
 
   test("shows each month's total", async () => {
@@ -145,20 +146,13 @@ describe('the ledger', () => {
     expect(screen.getByText('€40.50')).toBeOnTheScreen();
   });
 
-  test("exports one month with the moderator's token", async () => {
-    const exportFile = jest.fn(async () => {});
-    await renderLedger({ exportFile });
+  test('exports one month', async () => {
+    await renderLedger();
 
     await press('Export payments: January 2027');
 
-    await waitFor(() =>
-      expect(exportFile).toHaveBeenCalledWith({
-        fileName: 'rosini-payments-2027-01.csv',
-        mimeType: 'text/csv',
-        url: `${api.url}/moderation/payments.csv?month=2027-01`,
-        headers: expect.objectContaining({ Authorization: expect.stringMatching(/^Bearer /) }),
-      }),
-    );
+    const { file, text } = await waitForSharedFile();
+    expect([file.name, text]).toEqual(['rosini-payments-2027-01.csv', 'month\r\n2027-01\r\n']);
   });
 
   test('is refused to a citizen', async () => {
@@ -167,11 +161,22 @@ describe('the ledger', () => {
     expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
   });
 
-  test('reports a failed export', async () => {
-    await renderLedger({ exportFile: jest.fn().mockRejectedValue(new Error('HTTP 500')) });
+  test("shows the server's refusal of an export", async () => {
+    api.refuse('exportPaymentLedger', { message: 'Server fault' });
+    await renderLedger();
 
     await press('Export all payments');
 
-    expect(await screen.findByText(/^Could not export the payments/)).toBeOnTheScreen();
+    expect(await screen.findByText('Server fault')).toBeOnTheScreen();
+  });
+
+  test('retries the export of the same month', async () => {
+    api.dropNextResponse('exportPaymentLedger');
+    await renderLedger();
+    await press('Export payments: January 2027');
+
+    await press('Retry');
+
+    expect((await waitForSharedFile()).file.name).toBe('rosini-payments-2027-01.csv');
   });
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { toRigaDate } from '../../src/utils/dates';
+import { HANDOVER_DOCUMENTS } from '../fakeApi/routes/moderation';
 import { identify, press, renderInitiative } from '../jest/actions';
 import {
   createModerator,
@@ -10,6 +11,7 @@ import {
   typeText,
 } from '../jest/moderation';
 import { api } from '../jest/renderApp';
+import { waitForSharedFile } from '../jest/sharedFile';
 
 const ACTION_NAMES = [
   'Record submission',
@@ -19,11 +21,11 @@ const ACTION_NAMES = [
   'Signer list',
 ];
 
-/** Opens a submitted initiative with a fake `fileExport`, and returns its `exportFile`. */
-async function renderHandover({ user = createModerator(), exportFile = jest.fn() } = {}) {
+/** Opens a submitted initiative. */
+async function renderHandover(user = createModerator()) {
   const initiative = api.moderation.createPublished({ status: 'submitted' });
-  await renderModeratedInitiative(initiative, { user, services: { fileExport: { exportFile } } });
-  return { initiative, exportFile };
+  await renderModeratedInitiative(initiative, { user });
+  return { initiative };
 }
 
 test.each([
@@ -166,36 +168,39 @@ test('a removal sends its reason', async () => {
 });
 
 test.each([
-  ['Signer list', 'signatures.csv', 'text/csv'],
-  ['Cover sheet', 'cover-sheet.html', 'text/html'],
-])('"%s" exports %s with the token', async (name, resource, mimeType) => {
-  const { initiative, exportFile } = await renderHandover();
+  ['Signer list', 'text/csv', HANDOVER_DOCUMENTS.signerList],
+  ['Cover sheet', 'text/html', HANDOVER_DOCUMENTS.coverSheet],
+])('"%s" shares the %s file unchanged', async (name, mimeType, text) => {
+  await renderHandover();
 
   await press(name);
 
-  await waitFor(() =>
-    expect(exportFile).toHaveBeenCalledWith(
-      expect.objectContaining({
-        mimeType,
-        url: `${api.url}/moderation/initiatives/${initiative.id}/${resource}`,
-        headers: expect.objectContaining({ Authorization: expect.stringMatching(/^Bearer /) }),
-      }),
-    ),
-  );
+  expect(await waitForSharedFile()).toMatchObject({ mimeType, text });
 });
 
-test('a failed export is shown', async () => {
-  await renderHandover({ exportFile: jest.fn().mockRejectedValue(new Error('status 500')) });
+test("an export shows the server's refusal", async () => {
+  api.refuse('exportSignerList', { status: 409, code: 'not_submitted', message: 'Not submitted.' });
+  await renderHandover();
 
   await press('Signer list');
 
-  expect(await screen.findByText(/The export failed/)).toBeOnTheScreen();
+  expect(await screen.findByText('Not submitted.')).toBeOnTheScreen();
+});
+
+test('a failed export can be retried', async () => {
+  api.dropNextResponse('exportCoverSheet');
+  await renderHandover();
+  await press('Cover sheet');
+
+  await press('Retry');
+
+  expect((await waitForSharedFile()).text).toBe(HANDOVER_DOCUMENTS.coverSheet);
 });
 
 test('an export after 10 minutes leads through a new identification and back', async () => {
   const user = createModerator();
   api.users.expireSigningWindow(user);
-  await renderHandover({ user, exportFile: jest.fn().mockRejectedValue(new Error('status 403')) });
+  await renderHandover(user);
 
   await press('Signer list');
   await identify(user);

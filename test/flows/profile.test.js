@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 
-import { press } from '../jest/actions';
+import en from '../../src/i18n/en.json';
+import { press, startIdentification } from '../jest/actions';
 import { api, renderApp, setOffline } from '../jest/renderApp';
+import { waitForSharedFile } from '../jest/sharedFile';
 
 const renderProfile = (options) => renderApp({ url: 'rosini://profile', ...options });
 
@@ -46,16 +49,78 @@ test('a language chosen offline reaches the profile when the connection returns'
   await waitFor(() => expect(user.language).toBe('lv'));
 });
 
-test('"Download my data" exports one JSON file with the token', async () => {
-  const exportFile = jest.fn();
-  await renderProfile({ user: api.users.create(), services: { fileExport: { exportFile } } });
+describe('"Download my data"', () => {
+  async function startExport() {
+    const user = api.users.create();
+    await renderProfile({ user });
+    await press(/Download my data/);
+    return user;
+  }
 
-  await press(/Download my data/);
+  test("shares the user's data as one JSON file", async () => {
+    const user = await startExport();
 
-  await waitFor(() => expect(exportFile).toHaveBeenCalledTimes(1));
-  expect(exportFile.mock.lastCall[0]).toMatchObject({
-    url: expect.stringMatching(/\/me\/export$/),
-    headers: { Authorization: expect.stringMatching(/^Bearer /) },
+    const { file, text } = await waitForSharedFile();
+
+    expect([file.name, JSON.parse(text).profile.id]).toEqual(['rosini-data.json', user.id]);
+  });
+
+  test("shows the server's refusal", async () => {
+    api.refuse('exportData', { status: 429, code: 'rate_limited', message: 'Pārāk bieži.' });
+
+    await startExport();
+
+    expect(await screen.findByText('Pārāk bieži.')).toBeOnTheScreen();
+  });
+
+  test('offers Retry after a failure', async () => {
+    api.dropNextResponse('exportData');
+    await startExport();
+
+    await press('Retry');
+
+    expect((await waitForSharedFile()).file.name).toBe('rosini-data.json');
+  });
+
+  test('signs out when the token has expired', async () => {
+    api.refuse('exportData', { status: 401, code: 'unauthenticated', message: 'Identify.' });
+
+    await startExport();
+
+    expect(await screen.findByRole('button', { name: 'Identify yourself' })).toBeOnTheScreen();
+    expect(screen.getByText(en.errors.signedOut)).toBeOnTheScreen();
+  });
+
+  test('leaves no file after a sign-out', async () => {
+    await startExport();
+    const { file } = await waitForSharedFile();
+
+    await press('Sign out');
+
+    await waitFor(() => expect(file.exists).toBe(false));
+  });
+
+  test('leaves no file after a restart', async () => {
+    await startExport();
+    const { file } = await waitForSharedFile();
+
+    await renderProfile();
+
+    await waitFor(() => expect(file.exists).toBe(false));
+  });
+
+  test('shares nothing if the user signs out during the download', async () => {
+    const releaseResponse = api.holdResponses('exportData');
+    await startExport();
+    await press('Sign out');
+    await screen.findByRole('button', { name: 'Identify yourself' });
+
+    releaseResponse();
+    // This round trip to the server ends after the released response has arrived.
+    await press('Identify yourself');
+    await startIdentification();
+
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 });
 

@@ -84,6 +84,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
 jest.mock('expo-web-browser', () => {
   return {
     ...jest.requireActual('expo-web-browser'),

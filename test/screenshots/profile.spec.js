@@ -41,3 +41,14 @@ test('profile of a user, and data deletion', async ({ app, capture, t }) => {
   await expect(app.getControl(t('deletion.undo'))).toBeVisible();
   await capture('profile-deletion-requested');
 });
+
+test('a failed data export', async ({ app, capture, t }) => {
+  await app.signIn(ADULT);
+  await app.open('/profile');
+  await app.failRequests(/^\/me\/export$/);
+
+  await app.getCard(t('profile.downloadData')).click();
+
+  await expect(app.getControl(t('common.retry'))).toBeVisible();
+  await capture('profile-export-error');
+});

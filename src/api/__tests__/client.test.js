@@ -1,8 +1,8 @@
-import { AxiosError } from 'axios';
+import { AxiosError, CanceledError } from 'axios';
 
 import i18n from '../../i18n';
 import { endSession, startSession, useSessionStore } from '../../stores/sessionStore';
-import { apiClient } from '../client';
+import { apiClient, fetchFile } from '../client';
 
 const USER = { id: 'user-1' };
 const UNAUTHENTICATED = { code: 'unauthenticated', message: 'Identify to continue.' };
@@ -80,4 +80,44 @@ test('keeps a newer session when an earlier token is refused', async () => {
   await request;
 
   expect(useSessionStore.getState().token).toBe('token-2');
+});
+
+describe('fetchFile', () => {
+  /** Starts a download that the test drives. `result` resolves to the bytes or to the error. */
+  function startDownload() {
+    const download = {};
+    const adapter = (config) =>
+      new Promise((resolve, reject) => {
+        config.signal.addEventListener('abort', () => reject(new CanceledError()));
+        download.reportProgress = config.onDownloadProgress;
+        download.finish = (bytes) => resolve({ status: 200, headers: {}, data: bytes.buffer });
+      });
+    download.result = fetchFile('/me/export', { adapter }).catch((error) => error);
+    return download;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('times out after 15 seconds without progress', async () => {
+    const download = startDownload();
+
+    jest.advanceTimersByTime(15_000);
+
+    expect(await download.result).toMatchObject({
+      code: 'timeout',
+      message: i18n.t('errors.timeout'),
+    });
+  });
+
+  test('continues past 15 seconds while data arrives', async () => {
+    const download = startDownload();
+
+    jest.advanceTimersByTime(14_000);
+    download.reportProgress();
+    jest.advanceTimersByTime(14_000);
+    download.finish(Uint8Array.of(1, 2));
+
+    expect(await download.result).toEqual(Uint8Array.of(1, 2));
+  });
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { getErrorMessage } from '../../api/ApiError';
+import { useExportQrCode } from '../../api/campaign';
 import { useIsOnline } from '../../api/connectivity';
 import { AppText, BottomSheet, Button, ButtonRow, Notice, QrCode } from '../../components';
 import { SPACING } from '../../constants/theme';
@@ -15,18 +16,14 @@ const QR_CODE_SIZE = 216;
 
 function ShareActions({ initiative }) {
   const { t } = useTranslation();
-  const { share, fileExport } = useServices();
+  const { share } = useServices();
+  const qrCodeExport = useExportQrCode(initiative.id);
   const isOnline = useIsOnline();
   const { title, share_url: url } = initiative;
   const actions = {
     send: () => share.shareLink({ title, url }),
     copy: () => setStringAsync(url),
-    save: () =>
-      fileExport.exportFile({
-        fileName: 'rosini-qr.svg',
-        mimeType: 'image/svg+xml',
-        url: `${url}/qr.svg`,
-      }),
+    save: () => qrCodeExport.mutateAsync(),
   };
   const action = useMutation({ mutationFn: (actionName) => actions[actionName]() });
   const isCopied = action.isSuccess && action.variables === 'copy';
@@ -66,7 +63,7 @@ function ShareActions({ initiative }) {
  * Offers an initiative's public link: to send, to copy, and as a QR code.
  *
  * @param {object} props
- * @param {{title: string, share_url: string}} props.initiative
+ * @param {{id: string, title: string, share_url: string}} props.initiative
  */
 export function ShareSheet({ initiative, visible, onDismiss }) {
   const { t } = useTranslation();

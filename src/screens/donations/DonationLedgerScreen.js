@@ -17,7 +17,7 @@ import {
   Screen,
 } from '../../components';
 import { SIZES, SPACING } from '../../constants/theme';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { showRetrySnackbar } from '../../stores/snackbarStore';
 import { formatMoney, formatMonth } from '../../utils/format';
 import { TotalCard } from './TotalCard';
 
@@ -101,11 +101,15 @@ export function DonationLedgerScreen() {
   const ledgerExport = useExportLedger();
   const exportingMonth = ledgerExport.isPending ? ledgerExport.variables : undefined;
 
+  function exportLedger(month) {
+    ledgerExport
+      .mutateAsync(month)
+      .catch((error) => showRetrySnackbar(error, () => exportLedger(month)));
+  }
+
   function handleExport(month) {
     if (!ledgerExport.isPending) {
-      ledgerExport.mutate(month, {
-        onError: () => showSnackbar(t('donations.ledger.exportFailed')),
-      });
+      exportLedger(month);
     }
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../../api/ApiError';
 import { useIsOnline } from '../../api/connectivity';
 import { useExportHandoverDocument } from '../../api/moderation';
 import { Button, Footnote, Icon, ListRow, Notice, RowGroup } from '../../components';
@@ -41,22 +42,39 @@ export function HandoverDocuments({ initiative }) {
   }
 
   // The device's clock may be wrong, so the request is always sent and the server decides.
+  function exportFile(file) {
+    documentExport.mutate(file, {
+      onError: (error) => error.code === 'session_expired' && openIdentify(),
+    });
+  }
+
   function exportDocument({ resource, fileNameSuffix, mimeType }) {
     const fileName = `rosini-${initiative.id.slice(0, FILE_NAME_ID_LENGTH)}-${fileNameSuffix}`;
-    documentExport.mutate(
-      { resource, fileName, mimeType },
-      { onError: needsIdentification ? openIdentify : undefined },
-    );
+    exportFile({ resource, fileName, mimeType });
   }
 
   return (
     <>
-      {(needsIdentification || documentExport.isError) && (
+      {needsIdentification && (
         <Notice
-          tone={documentExport.isError ? 'error' : 'info'}
-          message={t(`moderation.handover.${documentExport.isError ? 'failed' : 'identifyAgain'}`)}
+          message={t('moderation.handover.identifyAgain')}
           action={
             <Button variant="outline" compact label={t('common.identify')} onPress={openIdentify} />
+          }
+        />
+      )}
+      {documentExport.isError && (
+        <Notice
+          tone="error"
+          message={getErrorMessage(documentExport.error)}
+          action={
+            <Button
+              variant="outline"
+              compact
+              label={t('common.retry')}
+              disabled={!isOnline}
+              onPress={() => exportFile(documentExport.variables)}
+            />
           }
         />
       )}

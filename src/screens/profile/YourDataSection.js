@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/ApiError';
 import { useIsOnline } from '../../api/connectivity';
 import { useExportData } from '../../api/profile';
 import { ListRow, RowGroup } from '../../components';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { showRetrySnackbar } from '../../stores/snackbarStore';
 
 /** The export and the deletion of the user's data. */
 export function YourDataSection({ user }) {
@@ -14,8 +13,8 @@ export function YourDataSection({ user }) {
   const isOnline = useIsOnline();
   const dataExport = useExportData();
 
-  function handleExportPress() {
-    dataExport.mutate(undefined, { onError: (error) => showSnackbar(getErrorMessage(error)) });
+  function exportData() {
+    dataExport.mutateAsync().catch((error) => showRetrySnackbar(error, exportData));
   }
 
   return (
@@ -26,7 +25,7 @@ export function YourDataSection({ user }) {
         subtitle={t(isOnline ? 'profile.downloadDataHint' : 'common.needsConnection')}
         disabled={!isOnline}
         loading={dataExport.isPending}
-        onPress={handleExportPress}
+        onPress={exportData}
       />
       <ListRow
         destructive

@@ -1,4 +1,5 @@
 import { DataDeletionScreen } from './DataDeletionScreen';
+import { ExportCleanupListener } from './ExportCleanupListener';
 import { HowItWorksScreen } from './HowItWorksScreen';
 import { LanguageSyncListener } from './LanguageSyncListener';
 import { PrivacyNoticeScreen } from './PrivacyNoticeScreen';
@@ -9,4 +10,4 @@ export const screens = [
   { name: 'DataDeletion', component: DataDeletionScreen },
 ];
 
-export const listeners = [LanguageSyncListener];
+export const listeners = [LanguageSyncListener, ExportCleanupListener];

@@ -48,6 +48,8 @@ export default function registerCampaign(api) {
     return receiptListsByInitiative.get(initiative) ?? buildReceiptList(initiative);
   });
 
+  api.handle('getShareQRCode', ({ params }) => `<svg id="${params.id}"/>`);
+
   api.handle('withdrawSignature', ({ user, params }) => {
     const initiative = api.initiatives.findPublished(params.id);
     if (!api.initiatives.isSignable(initiative)) {

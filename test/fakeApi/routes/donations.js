@@ -87,6 +87,8 @@ export default function registerDonations(api) {
     };
   });
 
+  api.handle('exportPaymentLedger', ({ query }) => `month\r\n${query.month ?? 'all'}\r\n`);
+
   api.handle('getDonationTotals', () => totals);
 
   return { all, totals, create, settle };

@@ -11,6 +11,12 @@ const SOURCE_STATUSES = {
   removed: ['collecting', 'threshold_reached', 'expired'],
 };
 
+export const HANDOVER_DOCUMENTS = {
+  // Excel needs the byte order mark to read the list as UTF-8.
+  signerList: '\uFEFFVārds;Datums\r\nAnna Bērziņa;10.01.2027\r\n',
+  coverSheet: '<!doctype html><title>Titullapa</title>',
+};
+
 const getPastTime = (dayCount) => new Date(Date.now() - dayCount * DAY_MS).toISOString();
 
 const createTransitionRefusal = () =>
@@ -122,6 +128,16 @@ export default function registerModeration(api) {
     addEvent(initiative, 'deadline_extended', body.public_note || null);
     return Object.assign(initiative, { deadline: `${body.deadline_date}T21:00:00Z` });
   });
+
+  const serveHandoverDocument =
+    (text) =>
+    ({ user }) =>
+      api.users.hasOpenSigningWindow(user)
+        ? text
+        : createRefusal(403, 'session_expired', 'Session expired, try again');
+
+  api.handle('exportSignerList', serveHandoverDocument(HANDOVER_DOCUMENTS.signerList));
+  api.handle('exportCoverSheet', serveHandoverDocument(HANDOVER_DOCUMENTS.coverSheet));
 
   api.handle('updateMunicipality', ({ params, body }) =>
     Object.assign(api.municipalities.find(Number(params.id)), body),

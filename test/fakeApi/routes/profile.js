@@ -16,6 +16,17 @@ export default function registerProfile(api) {
     return user;
   });
 
+  api.handle('exportData', ({ user }) => ({
+    exported_at: new Date().toISOString(),
+    profile: user,
+    sessions: [],
+    push_devices: [],
+    signatures: [],
+    follows: [],
+    initiatives: [],
+    donations: [],
+  }));
+
   api.handle('cancelDataDeletion', ({ user }) =>
     Object.assign(user, { deletion_requested_at: null, deletion_due_at: null }),
   );
