@@ -34,6 +34,7 @@ module.exports = defineConfig({
     createScreenshotProject('lv-light', { locale: 'lv-LV' }),
     createScreenshotProject('lv-dark', { locale: 'lv-LV', colorScheme: 'dark' }),
     createScreenshotProject('lv-narrow', { locale: 'lv-LV', viewport: NARROW_PHONE_VIEWPORT }),
+    createScreenshotProject('lv-large-text', { locale: 'lv-LV', fontScale: 2 }),
     createScreenshotProject('en-light', { locale: 'en-GB' }),
   ],
 });

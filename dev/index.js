@@ -2,10 +2,16 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import App from '../App';
+import { applyBrowserFontScale } from './browserFontScale';
 import { createDevServices } from './services';
 import { TestCardSheet } from './TestCardSheet';
 
 const services = createDevServices();
+
+// Playwright sets this global for the large-text screenshots.
+if (globalThis.ROSINI_FONT_SCALE) {
+  applyBrowserFontScale(globalThis.ROSINI_FONT_SCALE);
+}
 
 function DevApp() {
   return (

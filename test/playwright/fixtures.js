@@ -10,6 +10,7 @@ import { AppPage } from './AppPage';
 import { createDatabase, dropDatabase } from './database';
 import { DevServer } from './DevServer';
 import { SCREENSHOT_DIRECTORY } from './paths';
+import { listTextLayoutDefects } from './textLayout';
 
 const ANIMATION_DURATION_MS = 400;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -24,6 +25,8 @@ async function listAccessibilityViolations(page) {
 export const test = base.extend({
   /** Whether the test's database starts with the dev server's sample data. */
   hasSampleData: [false, { option: true }],
+  /** The phone's text size setting. Null leaves the preview's text unscaled. */
+  fontScale: [null, { option: true }],
   /** Extra environment variables for the dev server. */
   serverEnvironment: [{}, { option: true }],
 
@@ -49,10 +52,13 @@ export const test = base.extend({
   },
 
   /** The browser preview, connected to `server`. An uncaught exception in it fails the test. */
-  app: async ({ page, server, t }, provide) => {
+  app: async ({ page, server, t, fontScale }, provide) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
-    await page.context().addInitScript((url) => (globalThis.ROSINI_API_URL = url), server.url);
+    await page.context().addInitScript((globals) => Object.assign(globalThis, globals), {
+      ROSINI_API_URL: server.url,
+      ROSINI_FONT_SCALE: fontScale,
+    });
     await provide(new AppPage(page, server, t));
     expect(pageErrors, 'uncaught exceptions in the page').toEqual([]);
   },
@@ -64,7 +70,7 @@ export const test = base.extend({
     await provide(await createInstance().init({ lng: locale, resources, interpolation }));
   },
 
-  /** Saves screenshots/<project>/<name>.png, and checks the screen against WCAG A and AA. */
+  /** Saves screenshots/<project>/<name>.png, and checks WCAG A and AA and the text layout. */
   capture: async ({ page }, provide, testInfo) => {
     await provide(async (name) => {
       // Paper animates dialogs and snackbars in JavaScript, which Playwright cannot finish early.
@@ -74,6 +80,7 @@ export const test = base.extend({
         animations: 'disabled',
       });
       expect.soft(await listAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
+      expect.soft(await page.evaluate(listTextLayoutDefects), `text on ${name}`).toEqual([]);
     });
   },
 });
