@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { TYPOGRAPHY } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 
 const HEADING_VARIANTS = ['heading', 'title'];
 const MAX_HEADING_FONT_SCALE = 1.5;
@@ -16,13 +18,14 @@ const MAX_HEADING_FONT_SCALE = 1.5;
  */
 export function AppText({ variant = 'body', color = 'text', centered, style, ...textProps }) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const isHeading = HEADING_VARIANTS.includes(variant);
 
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={
-        isHeading || variant === 'display' ? MAX_HEADING_FONT_SCALE : undefined
+        maxFontScale ?? (isHeading || variant === 'display' ? MAX_HEADING_FONT_SCALE : undefined)
       }
       style={[TYPOGRAPHY[variant], { color: colors[color] }, centered && styles.centered, style]}
       {...textProps}

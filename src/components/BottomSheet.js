@@ -5,7 +5,8 @@ import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZES, SPACING } from '../constants/theme';
+import { MAX_FOOTER_FONT_SCALE, RADIUS, SIZES, SPACING } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -43,13 +44,20 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
         <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
       </View>
       {scrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
+        >
           {children}
         </ScrollView>
       ) : (
         children
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.content, styles.footer]}>
+          <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -79,7 +87,10 @@ export function BottomSheet({ visible, onDismiss, scrollable = true, ...panelPro
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <SheetPanel onDismiss={onDismiss} scrollable={scrollable} {...panelProps} />
+        {/* A sheet that a header button opens would otherwise inherit the header's limit. */}
+        <MaxFontScaleContext value={undefined}>
+          <SheetPanel onDismiss={onDismiss} scrollable={scrollable} {...panelProps} />
+        </MaxFontScaleContext>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -98,4 +109,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.XS,
   },
   content: { gap: SPACING.MD, paddingHorizontal: SPACING.LG, paddingBottom: SPACING.LG },
+  contentAboveFooter: { paddingBottom: SPACING.SM },
+  footer: { paddingTop: SPACING.SM },
 });

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -45,6 +46,8 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { background, border, content } = getColorNames(variant, disabled);
+  // A large label needs the button's whole width.
+  const isIconHidden = (useIsLargeText() && !compact) || loading;
 
   return (
     <Touchable
@@ -60,7 +63,7 @@ export function Button({
       {...touchableProps}
     >
       {loading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !loading && <Icon name={icon} color={content} />}
+      {icon && !isIconHidden && <Icon name={icon} color={content} />}
       <AppText
         variant={compact ? 'label' : 'bodyStrong'}
         color={content}

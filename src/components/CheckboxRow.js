@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './ListRow';
 
 /** A statement with a checkbox, for a `RowGroup`. `invalid` marks a required box left unchecked. */
@@ -17,7 +17,8 @@ export function CheckboxRow({ label, checked, onChange, invalid = false, disable
       onPress={() => onChange(!checked)}
       style={styles.row}
     >
-      <Icon
+      <InlineIcon
+        textVariant="body"
         name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
         size={24}
         color={checked ? 'primary' : uncheckedColor}

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '../constants/theme';
+import { MAX_FOOTER_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Notice } from './Notice';
@@ -49,27 +50,33 @@ export function ConfirmDialog({
         onDismiss={onDismiss}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
       >
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <AppText variant="title">{title}</AppText>
-          <AppText variant="bodySmall" color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
-          {error ? <Notice tone="error" message={error} /> : null}
-          <ButtonRow>
-            <Button
-              variant="outline"
-              label={cancelLabel ?? t('common.cancel')}
-              disabled={loading}
-              onPress={onDismiss}
-            />
-            <Button
-              variant={destructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              loading={loading}
-              onPress={() => onConfirm()}
-            />
-          </ButtonRow>
-        </ScrollView>
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <AppText variant="title">{title}</AppText>
+            <AppText variant="bodySmall" color="textSecondary">
+              {message}
+            </AppText>
+          </ScrollView>
+          <View style={styles.footer}>
+            <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
+              {error ? <Notice tone="error" message={error} /> : null}
+              <ButtonRow>
+                <Button
+                  variant="outline"
+                  label={cancelLabel ?? t('common.cancel')}
+                  disabled={loading}
+                  onPress={onDismiss}
+                />
+                <Button
+                  variant={destructive ? 'destructive' : 'primary'}
+                  label={confirmLabel}
+                  loading={loading}
+                  onPress={() => onConfirm()}
+                />
+              </ButtonRow>
+            </MaxFontScaleContext>
+          </View>
+        </View>
       </Modal>
     </Portal>
   );
@@ -77,6 +84,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '90%', marginHorizontal: SPACING.XL, borderRadius: RADIUS.HERO },
-  content: { gap: SPACING.MD, padding: SPACING.XL },
-  message: { marginBottom: SPACING.SM },
+  body: { flexShrink: 1 },
+  content: { gap: SPACING.MD, padding: SPACING.XL, paddingBottom: SPACING.SM },
+  footer: { gap: SPACING.MD, padding: SPACING.XL, paddingTop: SPACING.MD },
 });

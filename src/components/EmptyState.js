@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../api/ApiError';
 import { SPACING } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Auseklis } from './Auseklis';
 import { Button } from './Button';
@@ -18,8 +19,10 @@ import { Icon } from './Icon';
  * @param {{label: string, onPress: () => void}} [props.secondaryAction] Props of a text button.
  */
 export function EmptyState({ icon, title, message, action, secondaryAction }) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isLargeText && styles.wideState]}>
       <Auseklis size={112} color="outline">
         <Icon name={icon} size={36} color="textSecondary" />
       </Auseklis>
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.LG,
     paddingVertical: SPACING.XL,
   },
+  wideState: { paddingHorizontal: 0 },
   title: { marginTop: SPACING.MD },
   actions: { minWidth: 236, maxWidth: '100%', gap: SPACING.XS, marginTop: SPACING.MD },
 });

@@ -1,8 +1,10 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { SPACING } from '../constants/theme';
 import { EmptyState } from './EmptyState';
 
 function CrashScreen({ onRestart }) {
@@ -10,14 +12,16 @@ function CrashScreen({ onRestart }) {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('states.crashTitle')}
-        message={t('states.crashMessage')}
-        action={{ label: t('states.restart'), onPress: onRestart }}
-      />
-    </View>
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('states.crashTitle')}
+          message={t('states.crashMessage')}
+          action={{ label: t('states.restart'), onPress: onRestart }}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
@@ -45,4 +49,5 @@ export class ErrorBoundary extends Component {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  content: { flexGrow: 1, padding: SPACING.LG },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { SHADOWS } from '../constants/colors';
-import { RADIUS, SIZES, SPACING } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { Button } from './Button';
 
 /** The bottom padding that keeps the end of a list clear of a `FloatingButton`. */
@@ -9,7 +10,11 @@ export const FLOATING_BUTTON_CLEARANCE = SIZES.BUTTON + 2 * SPACING.LG;
 
 /** A primary button that floats in the bottom right corner of its parent. */
 export function FloatingButton(buttonProps) {
-  return <Button style={styles.button} {...buttonProps} />;
+  return (
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Button style={styles.button} {...buttonProps} />
+    </MaxFontScaleContext>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { OfflineBanner } from './OfflineBanner';
 
 /** The bar under the status bar that tab and stack headers share, with the offline banner below it. */
@@ -12,8 +13,10 @@ export function HeaderBar({ children }) {
 
   return (
     <View style={{ paddingTop: insets.top, backgroundColor: colors.surface }}>
-      <View style={[styles.bar, { borderBottomColor: colors.outline }]}>{children}</View>
-      <OfflineBanner />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={[styles.bar, { borderBottomColor: colors.outline }]}>{children}</View>
+        <OfflineBanner />
+      </MaxFontScaleContext>
     </View>
   );
 }

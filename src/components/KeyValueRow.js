@@ -10,7 +10,8 @@ import { Row } from './ListRow';
  * A label and its value, for a `RowGroup`. At a large font scale the value is under the label.
  *
  * @param {object} props
- * @param {number} [props.numberOfLines] Truncates a value that has no spaces to wrap at.
+ * @param {number} [props.numberOfLines] Truncates a value that has no spaces to wrap at, while it
+ *   shares the line with the label.
  * @param {string} [props.icon] Shown before the value, in the theme colour `iconColor`.
  * @param {import('react').ReactNode} [props.trailing] Shown after the value, such as a copy button.
  */
@@ -36,7 +37,11 @@ export function KeyValueRow({
       </AppText>
       <View style={styles.value}>
         {icon && <Icon name={icon} size={18} color={iconColor} />}
-        <AppText variant="bodyStrong" numberOfLines={numberOfLines} style={styles.valueText}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={isLargeText ? undefined : numberOfLines}
+          style={isLargeText ? styles.stackedValueText : styles.valueText}
+        >
           {value}
         </AppText>
         {trailing ?? (onPress && <Icon name="chevron-right" size={22} color="textSecondary" />)}
@@ -56,5 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.XS,
   },
+  stackedValueText: { flex: 1, minWidth: 0 },
   valueText: { flexShrink: 1, textAlign: 'right' },
 });

@@ -5,7 +5,7 @@ import { SPACING } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
+import { LeadingTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 /** The frame that all rows of a `RowGroup` share. With `onPress` it is a button. */
@@ -22,7 +22,8 @@ export function Row({ onPress, style, ...viewProps }) {
  *
  * @param {object} props
  * @param {string} [props.icon] Shown in a tile of `tone`, unless `leading` replaces the tile.
- *   A large font scale hides the tile, which leaves its width to the text.
+ * @param {import('react').ReactNode} [props.detail] A badge, label or button that replaces the
+ *   chevron. At a large font scale it is under the text.
  * @param {import('react').ReactNode} [props.trailing] Replaces the chevron of a pressable row; null hides it.
  * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  * @param {boolean} [props.destructive] Uses the error colour.
@@ -33,6 +34,7 @@ export function ListRow({
   icon,
   tone,
   leading,
+  detail,
   trailing,
   loading = false,
   disabled = false,
@@ -40,14 +42,15 @@ export function ListRow({
   ...rowProps
 }) {
   const { colors } = useTheme();
-  const hasTile = !useIsLargeText() && Boolean(icon);
+  const isDetailStacked = useIsLargeText() && Boolean(detail);
   const enabledTitleColor = destructive ? 'error' : 'text';
   const chevron = rowProps.onPress && <Icon name="chevron-right" size={22} color="textSecondary" />;
-  const accessory = trailing === undefined ? chevron : trailing;
+  const control = trailing === undefined ? chevron : trailing;
+  const accessory = detail && !isDetailStacked ? detail : control;
 
   return (
     <Row disabled={disabled || loading} aria-busy={loading} {...rowProps}>
-      {leading ?? (hasTile && <IconTile icon={icon} tone={destructive ? 'error' : tone} />)}
+      {leading ?? (icon && <LeadingTile icon={icon} tone={destructive ? 'error' : tone} />)}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : enabledTitleColor}>
           {title}
@@ -57,6 +60,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isDetailStacked && <View style={styles.stackedDetail}>{detail}</View>}
       </View>
       {loading ? <ActivityIndicator color={colors.textSecondary} aria-hidden /> : accessory}
     </Row>
@@ -72,4 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.MD,
   },
   text: { flex: 1 },
+  stackedDetail: { alignItems: 'flex-start', marginTop: SPACING.XS },
 });

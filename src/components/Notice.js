@@ -3,8 +3,9 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 const TONE_ICONS = {
   success: 'check-decagram',
@@ -41,7 +42,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
     >
       <View style={styles.body}>
-        {icon && <Icon name={icon} color={tone} />}
+        {icon && <InlineIcon textVariant="label" name={icon} color={tone} />}
         <View style={styles.content}>
           {title ? (
             <AppText variant="label" color={tone}>
@@ -63,9 +64,14 @@ export function Notice({
 
 /** Small print with an optional leading icon. */
 export function Footnote({ icon, centered = false, children }) {
+  // Centred text that wraps would leave the icon alone at the edge.
+  const isIconHidden = useIsLargeText() && centered;
+
   return (
     <View style={[styles.footnote, centered && styles.centered]}>
-      {icon && <Icon name={icon} size={16} color="textSecondary" style={styles.footnoteIcon} />}
+      {icon && !isIconHidden && (
+        <InlineIcon textVariant="caption" name={icon} size={16} color="textSecondary" />
+      )}
       <AppText
         variant="caption"
         color="textSecondary"
@@ -84,6 +90,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.XS },
   footnote: { flexDirection: 'row', gap: SPACING.SM, paddingHorizontal: SPACING.XS },
   centered: { justifyContent: 'center' },
-  footnoteIcon: { marginTop: 1 },
   footnoteText: { flexShrink: 1 },
 });

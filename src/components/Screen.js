@@ -5,7 +5,8 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../constants/theme';
+import { MAX_FOOTER_FONT_SCALE, SIZES, SPACING } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';
@@ -29,14 +30,7 @@ function ScreenHeader({ title, leading, onLeadingPress, actions }) {
         />
       </View>
       {title ? (
-        <AppText
-          variant="cardTitle"
-          role="heading"
-          centered
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
+        <AppText variant="cardTitle" role="heading" centered numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
       ) : null}
@@ -107,7 +101,7 @@ export function Screen({
               { backgroundColor: colors.surface, borderTopColor: colors.outline },
             ]}
           >
-            {footer}
+            <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         ) : null}
       </KeyboardAvoidingView>

@@ -4,10 +4,11 @@ import { useTheme } from 'react-native-paper';
 
 import { FONTS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { formatNumber } from '../utils/format';
 import { countCharacters } from '../utils/text';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 /** A validation message for the control above it. A screen reader announces it. */
 export function FieldError({ message }) {
@@ -15,7 +16,7 @@ export function FieldError({ message }) {
 
   return message ? (
     <View role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
+      <InlineIcon textVariant="caption" name="alert-circle" size={16} color="error" />
       <AppText variant="captionStrong" color="error" style={styles.errorText}>
         {message}
       </AppText>
@@ -54,6 +55,7 @@ export function TextField({
   ...inputProps
 }) {
   const { colors, dark } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outlineControl;
 
@@ -92,8 +94,8 @@ export function TextField({
         {...inputProps}
       />
       {Boolean(error || hint || characterLimit) && (
-        <View style={styles.footer}>
-          <View style={styles.message}>
+        <View style={!isLargeText && styles.footer}>
+          <View style={!isLargeText && styles.message}>
             <FieldError message={error} />
             {hint && !error && (
               <AppText variant="caption" color="textSecondary">
@@ -132,6 +134,5 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: SPACING.MD },
   message: { flex: 1 },
   error: { flexDirection: 'row', gap: SPACING.XS },
-  errorIcon: { marginTop: 1 },
   errorText: { flex: 1 },
 });

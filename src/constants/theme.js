@@ -11,6 +11,9 @@ export const SIZES = { BUTTON: 52, TOUCH_TARGET: 48, HEADER: 56 };
 /** Font scale limit for text in bars of fixed width: headers, tabs and segments. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** Font scale limit for footers and snackbars, which cover the content and do not scroll. */
+export const MAX_FOOTER_FONT_SCALE = 2;
+
 export const FONTS = {
   REGULAR: 'Inter-Regular',
   MEDIUM: 'Inter-Medium',

@@ -1,8 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-
 import { MAX_BAR_FONT_SCALE } from '../constants/theme';
+import { useFontScale } from './useFontScale';
 
-/** Whether the system font scale is too large for texts to share a line without splitting words. */
+/** Whether the font scale is too large for texts to share a line without splitting words. */
 export function useIsLargeText() {
-  return useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  return useFontScale() > MAX_BAR_FONT_SCALE;
 }

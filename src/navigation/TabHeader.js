@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Auseklis, Chip, HeaderBar } from '../components';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../constants/theme';
+import { SPACING } from '../constants/theme';
 import { InboxBell } from '../screens/notifications/InboxBell';
 
 /** The header of every tab: the logo or `title`, Donate, and the inbox bell. */
@@ -15,13 +15,7 @@ export function TabHeader({ title, showLogo }) {
     <HeaderBar>
       <View style={styles.heading}>
         {showLogo && <Auseklis />}
-        <AppText
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
           {showLogo ? 'Rosini' : title}
         </AppText>
       </View>

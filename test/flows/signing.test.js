@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { ScrollView } from 'react-native';
 
 import { identify, press, renderInitiative } from '../jest/actions';
 import { api, openUrl, renderApp } from '../jest/renderApp';
@@ -202,6 +203,16 @@ describe('a requirement that the identification does not prove', () => {
 
     expect(await screen.findByText(/tick each statement/)).toBeOnTheScreen();
     expect(api.getRequests('createSignature')).toEqual([]);
+  });
+
+  test('is scrolled into view when it blocks signing', async () => {
+    fireEvent(await screen.findByRole('checkbox'), 'layout', {
+      nativeEvent: { layout: { y: 900 } },
+    });
+
+    await press('Confirm and sign');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 884 });
   });
 
   test('is sent with the signature once affirmed', async () => {

@@ -5,6 +5,7 @@ import { useDailyCounts } from '../../api/campaign';
 import { useInitiative } from '../../api/initiatives';
 import { AppText, Card, ListSkeleton, Notice, QueryContent } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { formatNumber } from '../../utils/format';
 import { isOpenForSigning } from '../../utils/initiatives';
@@ -30,8 +31,10 @@ function getOutlook(initiative, requiredRate, recentTotal) {
 }
 
 function Figure({ value, label }) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, isLargeText && styles.wideFigure]}>
       <AppText variant="title" role="none">
         {formatNumber(value)}
       </AppText>
@@ -88,6 +91,7 @@ export function AuthorMomentumCard({ initiativeId }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: SPACING.LG },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.LG },
   figure: { flex: 1 },
+  wideFigure: { minWidth: '100%' },
 });

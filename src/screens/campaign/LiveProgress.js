@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 import { useLiveCount } from '../../api/liveCount';
 import { AppText, InitiativeProgress } from '../../components';
 import { RADIUS } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { isOpenForSigning } from '../../utils/initiatives';
 
@@ -16,10 +17,11 @@ function LiveIndicator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
     <View accessible role="img" aria-label={t('campaign.liveLabel')} style={styles.indicator}>
-      {width >= MIN_LABEL_WINDOW_WIDTH && (
+      {width >= MIN_LABEL_WINDOW_WIDTH && !isLargeText && (
         <AppText variant="captionStrong" color="success">
           {t('campaign.live')}
         </AppText>

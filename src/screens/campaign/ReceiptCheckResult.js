@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Notice } from '../../components';
+import { AppText, InlineIcon, Notice } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
@@ -30,7 +30,11 @@ export function ReceiptCheckResult({ result }) {
     >
       {findings.map(({ name, hasPassed: isMatch }) => (
         <View key={name} style={styles.finding}>
-          <Icon name={isMatch ? 'check' : 'close'} color={isMatch ? 'success' : 'error'} />
+          <InlineIcon
+            textVariant="bodySmall"
+            name={isMatch ? 'check' : 'close'}
+            color={isMatch ? 'success' : 'error'}
+          />
           <AppText variant="bodySmall" style={styles.findingText}>
             {t(`receipt.${isMatch ? 'passed' : 'failed'}.${name}`, {
               codeCount: result.codeCount,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components';
-import { SPACING } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/theme';
 import { toRigaTime } from '../../utils/dates';
 import { formatLongDate, formatNumber } from '../../utils/format';
 
@@ -25,6 +25,7 @@ export function RecentDaysChart({ days }) {
           color: isToday ? 'text' : 'textSecondary',
           numberOfLines: 1,
           adjustsFontSizeToFit: true,
+          maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
         };
         const barStyle = {
           height: Math.max(MIN_BAR_HEIGHT, (count / maxCount) * MAX_BAR_HEIGHT),

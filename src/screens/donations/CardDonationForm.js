@@ -16,6 +16,7 @@ import {
   SegmentedControl,
 } from '../../components';
 import { DONATION_KINDS, MAX_AMOUNT_CENTS, MIN_AMOUNT_CENTS } from '../../constants/donations';
+import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useServices } from '../../services/ServicesContext';
 import { startAttempt, useDonationStore } from '../../stores/donationStore';
 import { useIsSignedIn } from '../../stores/sessionStore';
@@ -55,6 +56,9 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
   const navigation = useNavigation();
   const services = useServices();
   const scrollRef = useRef(null);
+  // On a small phone the amount's error and the outcome are below the fold.
+  const amountTarget = useScrollTarget(scrollRef);
+  const outcomeTarget = useScrollTarget(scrollRef);
   const isSignedIn = useIsSignedIn();
   const { isSheetOpen, outcome } = useDonationStore();
   const latestMonthly = useDonationSummary().data?.monthly;
@@ -87,8 +91,10 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
     }
   }
 
-  // On a small phone the error is below the fold.
-  const scrollToAmountError = () => scrollRef.current?.scrollToEnd();
+  function handleOutcomeLayout(event) {
+    outcomeTarget.onLayout(event);
+    outcomeTarget.scrollIntoView();
+  }
 
   const donateLabel = amountCents
     ? t('donations.donateAmount', {
@@ -102,7 +108,7 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
       noteIcon={needsIdentification ? undefined : 'lock-outline'}
       loading={isSheetOpen}
       disabled={isMonthly && Boolean(runningMonthly)}
-      onPress={() => handleSubmit(handleValidSubmit, scrollToAmountError)()}
+      onPress={() => handleSubmit(handleValidSubmit, amountTarget.scrollIntoView)()}
     />
   );
 
@@ -119,19 +125,20 @@ export function CardDonationForm({ defaultValues, offersTransfer }) {
         selectedCents={values.customAmount.trim() ? null : values.presetCents}
         onSelect={handlePresetSelect}
       />
-      <FormTextField
-        control={control}
-        name="customAmount"
-        rules={{ validate: validateAmount }}
-        label={t('donations.otherAmount')}
-        placeholder={t('donations.otherAmountPlaceholder', limits)}
-        inputMode="decimal"
-        returnKeyType="done"
-        autoComplete="off"
-      />
+      <View onLayout={amountTarget.onLayout}>
+        <FormTextField
+          control={control}
+          name="customAmount"
+          rules={{ validate: validateAmount }}
+          label={t('donations.otherAmount')}
+          placeholder={t('donations.otherAmountPlaceholder', limits)}
+          inputMode="decimal"
+          returnKeyType="done"
+          autoComplete="off"
+        />
+      </View>
       {outcome && outcome.status !== 'cancelled' && (
-        // On a small phone the notice is below the fold.
-        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+        <View onLayout={handleOutcomeLayout}>
           <OutcomeNotice outcome={outcome} />
         </View>
       )}

@@ -26,7 +26,7 @@ function PaymentRow({ donation, payment, ...rowProps }) {
     <ListRow
       title={formatMoney(donation.amount_cents)}
       subtitle={formatDate(payment.attempted_at)}
-      trailing={<Badge label={statusLabel} tone={PAYMENT_TONES[payment.status]} />}
+      detail={<Badge label={statusLabel} tone={PAYMENT_TONES[payment.status]} />}
       {...rowProps}
     />
   );
@@ -79,7 +79,7 @@ export function DonationHistoryScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('donations.history.title')} scrollable={false}>
+    <Screen title={t('donations.history.title')} scrollable={!isSignedIn}>
       {isSignedIn ? (
         <QueryList
           query={historyQuery}

@@ -137,7 +137,7 @@ export function DonationLedgerScreen() {
 const styles = StyleSheet.create({
   row: { gap: SPACING.XS, marginRight: -SPACING.MD },
   figures: { flex: 1, gap: SPACING.SM },
-  heading: { flexDirection: 'row', gap: SPACING.SM },
-  month: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.SM },
+  month: { flexGrow: 1, flexShrink: 1 },
   spinner: { width: SIZES.TOUCH_TARGET },
 });

@@ -5,12 +5,14 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/ApiError';
 import { useCancelDonation } from '../../api/donations';
 import { Button, ConfirmDialog, ListRow } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { describeMonthlyStatus, formatDonationAmount } from './donationRules';
 
 /** A running monthly donation with its next date and Cancel, for a `RowGroup`. */
 export function MonthlyDonationRow({ donation }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const cancellation = useCancelDonation(() => showSnackbar(t('donations.cancel.done')));
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const amount = formatDonationAmount(donation);
@@ -28,14 +30,15 @@ export function MonthlyDonationRow({ donation }) {
         tone="accent"
         title={amount}
         subtitle={describeMonthlyStatus(donation)}
-        trailing={
+        detail={
           <Button
-            variant="text"
+            // Under the text, a bare label would not look like a button.
+            variant={isLargeText ? 'outline' : 'text'}
             compact
             label={t('donations.cancel.action')}
             aria-label={t('donations.cancel.label')}
             onPress={handleCancelPress}
-            style={styles.cancelButton}
+            style={!isLargeText && styles.cancelButton}
           />
         }
       />

@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { OPEN_STATUSES } from '../../constants/initiatives';
 import { SPACING } from '../../constants/theme';
+import { useScaledLineCount } from '../../hooks/useFontScale';
 import { formatDate } from '../../utils/format';
 import { DraftActions } from './DraftActions';
 import { DraftNotices } from './DraftNotices';
@@ -44,6 +45,7 @@ function PublishedCard({ initiative, onPress }) {
 
 function UnpublishedCard({ initiative, onPress }) {
   const { t } = useTranslation();
+  const titleLineCount = useScaledLineCount(4);
   const { status, localDraft } = initiative;
   const title = initiative.title.trim();
   const date = formatDate(initiative.updated_at);
@@ -52,7 +54,11 @@ function UnpublishedCard({ initiative, onPress }) {
     <Card>
       <Touchable onPress={onPress} style={styles.summary}>
         <InitiativeMeta initiative={{ ...initiative, topic: null }} />
-        <AppText variant="cardTitle" color={title ? 'text' : 'textSecondary'} numberOfLines={4}>
+        <AppText
+          variant="cardTitle"
+          color={title ? 'text' : 'textSecondary'}
+          numberOfLines={titleLineCount}
+        >
           {title || t('drafts.untitled')}
         </AppText>
         {status === 'draft' && !localDraft?.isDirty && (

@@ -79,7 +79,7 @@ export function PreviewStep({ editor, onEditStep }) {
           tone="info"
           title={displayName}
           subtitle={t('drafts.displayName.publicNote')}
-          trailing={<AppText variant="label">{t('drafts.displayName.change')}</AppText>}
+          detail={<AppText variant="label">{t('drafts.displayName.change')}</AppText>}
           onPress={() => setIsNameSheetVisible(true)}
         />
       </RowGroup>

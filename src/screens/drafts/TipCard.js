@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, IconTile } from '../../components';
+import { AppText, Card, LeadingTile } from '../../components';
 
 /** A short piece of writing guidance. */
 export function TipCard({ title, message }) {
   return (
     <Card style={styles.card}>
-      <IconTile icon="lightbulb-on-outline" tone="warning" />
+      <LeadingTile icon="lightbulb-on-outline" tone="warning" />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, HeroCard, Icon, SignatureProgress } from '../../components';
+import { AppText, HeroCard, InlineIcon, SignatureProgress } from '../../components';
 import { formatTarget } from '../../utils/initiatives';
 
 /** The large card of the initiative with the most signatures in the last 7 days. */
@@ -15,7 +15,7 @@ export function TrendingCard({ initiative }) {
       onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
     >
       <View style={styles.label}>
-        <Icon name="trending-up" size={16} color="onFill" style={styles.icon} />
+        <InlineIcon textVariant="caption" name="trending-up" size={16} color="onFill" />
         <AppText variant="captionStrong" color="onFill" style={styles.labelText}>
           {`${t('initiativeList.trending')} · ${formatTarget(initiative)}`}
         </AppText>
@@ -30,6 +30,5 @@ export function TrendingCard({ initiative }) {
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', gap: 6 },
-  icon: { marginTop: 1 },
   labelText: { flex: 1 },
 });

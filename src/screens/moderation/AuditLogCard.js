@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, IconTile } from '../../components';
+import { AppText, Card, LeadingTile } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useScaledLineCount } from '../../hooks/useFontScale';
 import { formatDate, formatDateTime, formatNumber } from '../../utils/format';
 
 const formatCount = (value) => formatNumber(Number(value));
@@ -37,6 +38,7 @@ const ACTIONS = {
 export function AuditLogCard({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const detailLineCount = useScaledLineCount(4);
   // A newer server may log an action that this version does not know.
   const { icon = 'history', tone, actor = 'deleted', formatValue } = ACTIONS[entry.action] ?? {};
   const actorName = entry.actor_name ?? t(`moderation.auditLog.actors.${actor}`);
@@ -50,14 +52,14 @@ export function AuditLogCard({ entry }) {
 
   return (
     <Card onPress={entry.initiative_id ? openInitiative : undefined} style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
+      <LeadingTile icon={icon} tone={tone} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">
           {t(`moderation.auditLog.actions.${entry.action}`, { defaultValue: entry.action })}
         </AppText>
         {entry.subject ? <AppText variant="bodySmall">{entry.subject}</AppText> : null}
         {detail ? (
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={4}>
+          <AppText variant="bodySmall" color="textSecondary" numberOfLines={detailLineCount}>
             {detail}
           </AppText>
         ) : null}

@@ -21,10 +21,10 @@ export function ModerationEntry() {
         tone="accent"
         title={t('moderation.title')}
         subtitle={t('moderation.entrySubtitle')}
-        trailing={
-          reviewCount > 0 ? (
+        detail={
+          reviewCount > 0 && (
             <Badge tone="accent" label={t('moderation.reviewCount', { count: reviewCount })} />
-          ) : undefined
+          )
         }
         onPress={() => navigation.navigate('Moderation')}
       />

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, IconTile, Touchable } from '../../components';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const TOOLS = [
   { name: 'news', routeName: 'NewsComposer', icon: 'newspaper-plus', tone: 'info' },
@@ -16,13 +17,18 @@ const TOOLS = [
 export function StaffTools() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const toolWidth = useIsLargeText() ? '50%' : '25%';
 
   return (
     <Card style={styles.card}>
       {TOOLS.map(({ name, routeName, icon, tone }) => (
-        <Touchable key={name} onPress={() => navigation.navigate(routeName)} style={styles.tool}>
+        <Touchable
+          key={name}
+          onPress={() => navigation.navigate(routeName)}
+          style={[styles.tool, { width: toolWidth }]}
+        >
           <IconTile icon={icon} tone={tone} size={44} />
-          <AppText variant="tab" centered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <AppText variant="tab" centered>
             {t(`moderation.tools.${name}`)}
           </AppText>
         </Touchable>
@@ -32,6 +38,6 @@ export function StaffTools() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, padding: SPACING.XS },
-  tool: { flex: 1, alignItems: 'center', gap: SPACING.SM, paddingVertical: SPACING.MD },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACING.XS },
+  tool: { alignItems: 'center', gap: SPACING.SM, paddingVertical: SPACING.MD },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Chip, Touchable } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDate } from '../../utils/format';
 import { NewsCover } from './NewsCover';
 
@@ -47,10 +48,11 @@ export function LeadNewsCard({ item }) {
 /** A news item with a thumbnail. Pressing it opens the item. */
 export const NewsCard = memo(function NewsCard({ item }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card onPress={() => navigation.push('NewsDetail', { newsId: item.id })} style={styles.card}>
-      <NewsCover item={item} isThumbnail />
+      {!isLargeText && <NewsCover item={item} isThumbnail />}
       <NewsHeadline item={item} variant="cardTitle" />
     </Card>
   );

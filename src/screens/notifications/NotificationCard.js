@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText, Badge, Card, IconTile } from '../../components';
+import { AppText, Badge, Card, LeadingTile } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useScaledLineCount } from '../../hooks/useFontScale';
 import { formatRelativeTime } from '../../utils/format';
 import { getKindAppearance } from './notificationKinds';
 
@@ -11,6 +12,7 @@ import { getKindAppearance } from './notificationKinds';
 export function NotificationCard({ notification, now, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const lineCount = useScaledLineCount(3);
   const { kind, title, note, is_unread: isUnread, created_at: createdAt } = notification;
   const { icon, tone } = getKindAppearance(kind);
   // The phone's clock can be behind the server's.
@@ -18,7 +20,7 @@ export function NotificationCard({ notification, now, onPress }) {
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
+      <LeadingTile icon={icon} tone={tone} />
       <View style={styles.content}>
         <View style={styles.header}>
           <AppText variant="label" color={tone} style={styles.kind}>
@@ -26,12 +28,12 @@ export function NotificationCard({ notification, now, onPress }) {
           </AppText>
           {isUnread && <Badge tone="accent" label={t('inbox.unread')} />}
         </View>
-        <AppText variant="bodyStrong" numberOfLines={3}>
+        <AppText variant="bodyStrong" numberOfLines={lineCount}>
           {title || t('inbox.untitled')}
         </AppText>
         {note ? (
           <View style={[styles.note, { borderLeftColor: colors.outline }]}>
-            <AppText variant="bodySmall" color="textSecondary" numberOfLines={3}>
+            <AppText variant="bodySmall" color="textSecondary" numberOfLines={lineCount}>
               {note}
             </AppText>
           </View>

@@ -2,21 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Card, Icon, IconTile, Monogram } from '../../components';
+import { AppText, Button, Card, InlineIcon, LeadingTile, Monogram } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getInitials } from '../../utils/text';
 
 /** The name from the identification, which the user cannot change. */
 export function IdentityCard({ user }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card accessible style={styles.row}>
-      <Monogram letters={getInitials(user.full_name)} size={56} />
+      {!isLargeText && <Monogram letters={getInitials(user.full_name)} size={56} />}
       <View style={styles.text}>
         <AppText variant="cardTitle">{user.full_name}</AppText>
         <View style={styles.method}>
-          <Icon name="check-decagram" size={15} color="success" />
+          <InlineIcon textVariant="caption" name="check-decagram" size={15} color="success" />
           <AppText variant="caption" color="success" style={styles.text}>
             {t('profile.identifiedWith', { method: t(`identificationMethod.${user.id_method}`) })}
           </AppText>
@@ -34,7 +36,7 @@ export function VisitorCard() {
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile icon="shield-account-outline" tone="accent" size={56} />
+        <LeadingTile icon="shield-account-outline" tone="accent" size={56} />
         <View style={styles.text}>
           <AppText variant="cardTitle">{t('profile.visitorTitle')}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -50,5 +52,5 @@ export function VisitorCard() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.MD },
   text: { flex: 1, gap: 2 },
-  method: { flexDirection: 'row', alignItems: 'center', gap: SPACING.XS },
+  method: { flexDirection: 'row', gap: SPACING.XS },
 });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/ApiError';
 import {
@@ -11,6 +12,7 @@ import {
   RowGroup,
   Screen,
 } from '../../components';
+import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { InitiativeTitleCard } from './InitiativeTitleCard';
 import { SignerSummary } from './SignerSummary';
 import { getRequirements, getStatementNames } from './signingRules';
@@ -20,6 +22,7 @@ import { useSigningMinutesLeft } from './useSigningMinutesLeft';
 export function SignForm({ initiative, user, requiredAffirmations, isSigning, error, onConfirm }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
+  const statementsTarget = useScrollTarget(scrollRef);
   const [checkedByName, setCheckedByName] = useState({});
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
   const minutesLeft = useSigningMinutesLeft(user);
@@ -35,7 +38,7 @@ export function SignForm({ initiative, user, requiredAffirmations, isSigning, er
     if (areAllChecked) {
       onConfirm(requiredAffirmations);
     } else {
-      scrollRef.current?.scrollToEnd();
+      statementsTarget.scrollIntoView();
     }
   }
 
@@ -60,20 +63,22 @@ export function SignForm({ initiative, user, requiredAffirmations, isSigning, er
       <InitiativeTitleCard initiative={initiative} />
       <SignerSummary user={user} provenRequirements={provenRequirements} />
       {statementNames.length > 0 && (
-        <RowGroup>
-          {statementNames.map((name) => (
-            <CheckboxRow
-              key={name}
-              label={t(`signing.statements.${name}`, {
-                municipality: initiative.municipality_name,
-              })}
-              checked={Boolean(checkedByName[name])}
-              invalid={hasTriedToConfirm}
-              disabled={isSigning}
-              onChange={(isChecked) => setCheckedByName({ ...checkedByName, [name]: isChecked })}
-            />
-          ))}
-        </RowGroup>
+        <View onLayout={statementsTarget.onLayout}>
+          <RowGroup>
+            {statementNames.map((name) => (
+              <CheckboxRow
+                key={name}
+                label={t(`signing.statements.${name}`, {
+                  municipality: initiative.municipality_name,
+                })}
+                checked={Boolean(checkedByName[name])}
+                invalid={hasTriedToConfirm}
+                disabled={isSigning}
+                onChange={(isChecked) => setCheckedByName({ ...checkedByName, [name]: isChecked })}
+              />
+            ))}
+          </RowGroup>
+        </View>
       )}
       <Footnote>{t(`signing.handoverNote.${initiative.target_type}`)}</Footnote>
     </Screen>
