@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderInitiative } from '../jest/actions';
 import { createModerator } from '../jest/moderation';
@@ -25,6 +25,35 @@ test('a visitor reads a news item and opens its initiative', async () => {
   await press(initiative.title);
 
   expect(await screen.findByText(initiative.problem)).toBeOnTheScreen();
+});
+
+test('a double tap on a card opens the item once', async () => {
+  const item = api.news.create({ title: 'Older news', body: 'The older text.' });
+  api.news.create();
+  await renderApp({ url: NEWS_URL });
+  const card = await screen.findByRole('button', { name: /Older news/ });
+
+  await act(async () => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+
+  await screen.findByText(item.body);
+  expect(screen.getAllByText(item.body, { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("the cards' dates follow a change of language", async () => {
+  api.news.create({ published_at: '2027-01-05T10:00:00Z' });
+  api.news.create();
+  await renderApp({ url: NEWS_URL });
+  await screen.findByText('5 Jan 2027');
+  await press('Profile', 'tab');
+
+  await press(/Language/);
+  await press('Latviešu', 'radio');
+
+  await press('Jaunumi', 'tab');
+  expect(await screen.findByText('05.01.2027')).toBeOnTheScreen();
 });
 
 test('an initiative lists only its own news', async () => {

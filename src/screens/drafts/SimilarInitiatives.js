@@ -26,7 +26,7 @@ export function SimilarInitiatives({ initiatives }) {
             t(`status.${initiative.status}`),
             t('initiative.signatureCount', { count: initiative.signature_count }),
           ].join(' · ')}
-          onPress={() => navigation.push('InitiativeDetail', { initiativeId: initiative.id })}
+          onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
         />
       ))}
     </RowGroup>

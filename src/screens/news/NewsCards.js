@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Chip, Touchable } from '../../components';
@@ -9,6 +10,9 @@ import { formatDate } from '../../utils/format';
 import { NewsCover } from './NewsCover';
 
 function NewsHeadline({ item, variant }) {
+  // Subscribes to language changes for `formatDate`.
+  useTranslation();
+
   return (
     <View style={styles.headline}>
       <AppText variant="caption" color="textSecondary">
@@ -51,7 +55,10 @@ export const NewsCard = memo(function NewsCard({ item }) {
   const isLargeText = useIsLargeText();
 
   return (
-    <Card onPress={() => navigation.push('NewsDetail', { newsId: item.id })} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('NewsDetail', { newsId: item.id })}
+      style={styles.card}
+    >
       {!isLargeText && <NewsCover item={item} isThumbnail />}
       <NewsHeadline item={item} variant="cardTitle" />
     </Card>

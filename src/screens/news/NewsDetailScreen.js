@@ -67,7 +67,7 @@ export function NewsDetailScreen({ navigation, route }) {
           <NewsArticle
             item={item}
             onInitiativePress={() =>
-              navigation.push('InitiativeDetail', { initiativeId: item.initiative_id })
+              navigation.navigate('InitiativeDetail', { initiativeId: item.initiative_id })
             }
           />
         )}
