@@ -24,15 +24,45 @@ test('a visitor identifies and continues to the first step', async () => {
   expect(await screen.findByText('Who can make this change?')).toBeOnTheScreen();
 });
 
-test('Android’s back button returns to the previous step', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await renderMyInitiatives({ user: api.users.create() });
-  await openProblemStep();
-  const [, handleBackPress] = addListener.mock.calls[0];
+describe('Android’s back button', () => {
+  let pressBackButton;
 
-  await act(async () => handleBackPress());
+  beforeEach(async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderMyInitiatives({ user: api.users.create() });
+    await openProblemStep();
+    const [, handleBackPress] = addListener.mock.calls[0];
+    pressBackButton = () => act(async () => handleBackPress());
+  });
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
+  test('returns to the previous step', async () => {
+    await pressBackButton();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
+  });
+
+  test.each(['Edit: Addressee', 'Edit: Problem'])(
+    'returns to the preview after "%s"',
+    async (name) => {
+      await continueToPreview();
+      await press(name);
+
+      await pressBackButton();
+
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    },
+  );
+
+  test('stays on the preview during a submission', async () => {
+    api.holdResponses('createInitiative');
+    await continueToPreview();
+    await press('Submit');
+    await screen.findByRole('button', { name: 'Submit', busy: true });
+
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Edit: Title' })).toBeOnTheScreen();
+  });
 });
 
 describe('a new initiative', () => {

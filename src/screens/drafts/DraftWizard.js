@@ -115,6 +115,7 @@ export function DraftWizard({ title, editor, isNew }) {
   const steps = useWizardSteps(
     draft.content,
     isStarting ? STEPS[0] : findUnfinishedStep(draft.content),
+    editor.submission.isPending,
   );
   const { step, isErrorVisible } = steps;
   const isUnsaved = useDraftStore((state) => state.hasStorageError) && draft.isDirty;

@@ -6,8 +6,10 @@ import { findUnfinishedStep, getStepError, STEPS } from './draftRules';
 /**
  * The wizard's position. A step shows its error after the author has tried to continue from it,
  * and a step that was opened from the preview returns there.
+ *
+ * @param {boolean} isSubmitting Blocks Android's back button, so that no text changes meanwhile.
  */
-export function useWizardSteps(content, initialStep) {
+export function useWizardSteps(content, initialStep, isSubmitting) {
   const navigation = useNavigation();
   const [position, setPosition] = useState({ step: initialStep });
   const { step, isErrorVisible = false, isFromPreview = false } = position;
@@ -21,13 +23,16 @@ export function useWizardSteps(content, initialStep) {
     }
   }
 
-  const showPreviousStep = () => setPosition({ step: STEPS[stepIndex - 1] });
+  const showPreviousStep = () =>
+    setPosition({ step: isFromPreview ? 'preview' : STEPS[stepIndex - 1] });
 
   // Android's back button dispatches GO_BACK. The wizard's own buttons leave with other actions.
   const handleBeforeRemove = useEffectEvent((event) => {
-    if (event.data.action.type === 'GO_BACK' && stepIndex > 0) {
+    if (event.data.action.type === 'GO_BACK' && (stepIndex > 0 || isFromPreview)) {
       event.preventDefault();
-      showPreviousStep();
+      if (!isSubmitting) {
+        showPreviousStep();
+      }
     }
   });
   useEffect(
