@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.join(__dirname, '../..');
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const DEV_SERVER_EXECUTABLE = path.join(SERVER_DIRECTORY, 'dist/dev-server');
 export const DEV_PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');

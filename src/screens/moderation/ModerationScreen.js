@@ -17,7 +17,7 @@ export function ModerationScreen({ navigation }) {
   const countsQuery = useQueueCounts();
   const queueQuery = useQueue(status);
 
-  function refetch() {
+  function refetchScreen() {
     countsQuery.refetch();
     return queueQuery.refetch();
   }
@@ -41,7 +41,7 @@ export function ModerationScreen({ navigation }) {
       }
     >
       <QueryList
-        query={{ ...queueQuery, refetch }}
+        query={{ ...queueQuery, refetch: refetchScreen }}
         renderItem={({ item }) => <QueueCard item={item} />}
         header={
           <View style={styles.header}>
