@@ -1,3 +1,4 @@
+import { BaseNavigationContainer } from '@react-navigation/native';
 import { useColorScheme, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -21,24 +22,26 @@ export function TestCardSheet() {
   return (
     <SafeAreaInsetsContext value={INSETS}>
       <ThemeProvider theme={theme}>
-        <BottomSheet
-          visible
-          title={`Test payment: ${amount}`}
-          onDismiss={() => closePaymentSheet({ cancelled: true })}
-        >
-          <Notice message="No money moves. €13 is declined, and €14 stays pending for a few seconds." />
-          <View>
-            {TEST_CARDS.map(({ name, description, createResult }) => (
-              <ListRow
-                key={name}
-                icon="credit-card-outline"
-                title={name}
-                subtitle={description}
-                onPress={() => closePaymentSheet(createResult())}
-              />
-            ))}
-          </View>
-        </BottomSheet>
+        <BaseNavigationContainer>
+          <BottomSheet
+            visible
+            title={`Test payment: ${amount}`}
+            onDismiss={() => closePaymentSheet({ cancelled: true })}
+          >
+            <Notice message="No money moves. €13 is declined, and €14 stays pending for a few seconds." />
+            <View>
+              {TEST_CARDS.map(({ name, description, createResult }) => (
+                <ListRow
+                  key={name}
+                  icon="credit-card-outline"
+                  title={name}
+                  subtitle={description}
+                  onPress={() => closePaymentSheet(createResult())}
+                />
+              ))}
+            </View>
+          </BottomSheet>
+        </BaseNavigationContainer>
       </ThemeProvider>
     </SafeAreaInsetsContext>
   );

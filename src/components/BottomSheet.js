@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FOOTER_FONT_SCALE, RADIUS, SIZES, SPACING } from '../constants/theme';
 import { MaxFontScaleContext } from '../hooks/useFontScale';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -16,6 +18,8 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+  const handleContentSizeChange = useScrollToFocusedInput(scrollRef);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(
     () => ({ transform: [{ translateY: offset.get() }] }),
@@ -45,6 +49,8 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
       </View>
       {scrollable ? (
         <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={handleContentSizeChange}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
         >
@@ -72,10 +78,12 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
  */
 export function BottomSheet({ visible, onDismiss, scrollable = true, ...panelProps }) {
   const { colors } = useTheme();
+  // A modal is above every screen, also one that a link or a push opens meanwhile.
+  const isShown = useIsFocused() && visible;
 
   return (
     <Modal
-      visible={visible}
+      visible={isShown}
       onRequestClose={onDismiss}
       animationType="fade"
       transparent

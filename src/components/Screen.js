@@ -68,7 +68,7 @@ export function Screen({
   const ownScrollRef = useRef(null);
   const contentRef = scrollRef ?? ownScrollRef;
   const bottomColor = footer ? colors.surface : colors.background;
-  useScrollToFocusedInput(contentRef);
+  const handleContentSizeChange = useScrollToFocusedInput(contentRef);
 
   return (
     // The bottom inset is outside the avoiding view, so it adds no gap above an open keyboard.
@@ -88,7 +88,11 @@ export function Screen({
           />
         )}
         {scrollable ? (
-          <ScrollContent ref={contentRef} onRefresh={onRefresh}>
+          <ScrollContent
+            ref={contentRef}
+            onContentSizeChange={handleContentSizeChange}
+            onRefresh={onRefresh}
+          >
             {children}
           </ScrollContent>
         ) : (

@@ -21,7 +21,8 @@ function scrollToFocusedInput(scrollView) {
 
 /**
  * Scrolls the focused input into view when the keyboard has opened. iOS does not do so for a
- * scroll view that a `KeyboardAvoidingView` shrinks.
+ * scroll view that a `KeyboardAvoidingView` shrinks. Returns the view's `onContentSizeChange`,
+ * which keeps a multiline input in view as it grows.
  */
 export function useScrollToFocusedInput(scrollRef) {
   useEffect(() => {
@@ -30,4 +31,10 @@ export function useScrollToFocusedInput(scrollRef) {
     );
     return () => subscription.remove();
   }, [scrollRef]);
+
+  return function handleContentSizeChange() {
+    if (Keyboard.isVisible()) {
+      scrollToFocusedInput(scrollRef.current);
+    }
+  };
 }

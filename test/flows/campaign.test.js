@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { toRigaDate } from '../../src/utils/dates';
 import { press, renderInitiative } from '../jest/actions';
-import { api, renderApp } from '../jest/renderApp';
+import { api, openUrl, renderApp } from '../jest/renderApp';
 import { waitForSharedFile } from '../jest/sharedFile';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -131,6 +131,29 @@ describe('share sheet', () => {
 
     expect(await screen.findByText('Link copied')).toBeOnTheScreen();
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(initiative.share_url);
+  });
+
+  test('does not cover a screen that a link opens', async () => {
+    await openShareSheet();
+    const item = api.news.create();
+
+    await openUrl(`rosini://news/${item.id}`);
+
+    await screen.findByText(item.body);
+    expect(screen.queryByText('Send the link', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('closes when a link opens another cached initiative', async () => {
+    const otherInitiative = api.initiatives.create({ problem: 'Cita problēma' });
+    await renderInitiative(otherInitiative);
+    await openUrl(`rosini://i/${api.initiatives.create({ problem: 'Pirmā problēma' }).id}`);
+    await screen.findByText('Pirmā problēma');
+    await press('Share');
+
+    await openUrl(`rosini://i/${otherInitiative.id}`);
+
+    await screen.findByText('Cita problēma');
+    expect(screen.queryByText('Send the link')).toBeNull();
   });
 
   test('saves the QR code', async () => {

@@ -91,6 +91,8 @@ export function InitiativeDetailScreen({ route }) {
 
   return (
     <Screen
+      // A link to another initiative reuses this route, and must not inherit its scroll position.
+      key={initiativeId}
       actions={
         <>
           <ModerateButton initiativeId={initiativeId} />
