@@ -71,11 +71,14 @@ export function useReceiptCheck(initiativeId) {
 
 /** Downloads the QR code of an initiative's public link, and opens the share sheet for the file. */
 export function useExportQrCode(initiativeId) {
-  return useFileExport(() => ({
-    fileName: 'rosini-qr.svg',
-    mimeType: 'image/svg+xml',
-    path: `/i/${initiativeId}/qr.svg`,
-  }));
+  return useFileExport(
+    () => ({
+      fileName: 'rosini-qr.svg',
+      mimeType: 'image/svg+xml',
+      path: `/i/${initiativeId}/qr.svg`,
+    }),
+    { anonymous: true },
+  );
 }
 
 /** Withdraws the user's signature with `mutate()`, and shows the new count on every screen. */

@@ -164,6 +164,16 @@ describe('share sheet', () => {
     expect((await waitForSharedFile()).text).toBe(`<svg id="${initiative.id}"/>`);
   });
 
+  test("requests the QR code without the user's token", async () => {
+    await renderInitiative(api.initiatives.create(), { user: api.users.create() });
+    await press('Share');
+
+    await press('Save QR code');
+
+    await waitForSharedFile();
+    expect(api.getRequests('getShareQRCode')[0].token).toBeUndefined();
+  });
+
   test('shows why the QR code was not saved', async () => {
     api.refuse('getShareQRCode', { message: 'Server fault' });
     await openShareSheet();

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { toRigaDate } from '../../src/utils/dates';
 import { HANDOVER_DOCUMENTS } from '../fakeApi/routes/moderation';
