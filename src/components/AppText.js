@@ -1,12 +1,20 @@
 import { use } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { TYPOGRAPHY } from '../constants/theme';
 import { MaxFontScaleContext } from '../hooks/useFontScale';
 
 const HEADING_VARIANTS = ['heading', 'title'];
-const MAX_HEADING_FONT_SCALE = 1.5;
+const HEADING_FONT_SCALE_LIMIT = 1.5;
+
+/** At this share of the system font scale, a `title` is as large as body text. */
+const MIN_HEADING_SCALE_RATIO = 0.75;
+
+/** Large type grows less than body text, so that its words fit a line, but it is never smaller. */
+function getMaxHeadingFontScale() {
+  return Math.max(HEADING_FONT_SCALE_LIMIT, MIN_HEADING_SCALE_RATIO * PixelRatio.getFontScale());
+}
 
 /**
  * Text in the app's type scale. Further props go to `Text`.
@@ -25,7 +33,7 @@ export function AppText({ variant = 'body', color = 'text', centered, style, ...
     <Text
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={
-        maxFontScale ?? (isHeading || variant === 'display' ? MAX_HEADING_FONT_SCALE : undefined)
+        maxFontScale ?? (isHeading || variant === 'display' ? getMaxHeadingFontScale() : undefined)
       }
       style={[TYPOGRAPHY[variant], { color: colors[color] }, centered && styles.centered, style]}
       {...textProps}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
 
 import { AppText, BottomSheet, Button, Screen } from '..';
 import { renderComponent } from './renderComponent';
@@ -27,4 +28,15 @@ test.each([
   );
 
   expect(getMaxFontScale(text)).toBe(expectedLimit);
+});
+
+test.each([
+  [2, 1.5],
+  [3, 2.25],
+])('at the font scale %s a heading stops at %s', async (fontScale, expectedLimit) => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+
+  await renderComponent(<AppText variant="title">Heading</AppText>);
+
+  expect(getMaxFontScale('Heading')).toBe(expectedLimit);
 });
