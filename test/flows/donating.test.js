@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { identify, press } from '../jest/actions';
 import { device } from '../jest/device';
@@ -77,6 +78,18 @@ describe('the form', () => {
 
     expect(await screen.findByText(/could be read in two ways/)).toBeOnTheScreen();
     expect(paymentSheet.present).not.toHaveBeenCalled();
+  });
+
+  test('an invalid amount is scrolled into view', async () => {
+    await renderDonate();
+    await typeAmount('1');
+    fireEvent(screen.getByLabelText('Other amount'), 'layout', {
+      nativeEvent: { layout: { y: 600 } },
+    });
+
+    await press('Donate');
+
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 584 }));
   });
 
   test('a preset replaces an invalid typed amount', async () => {

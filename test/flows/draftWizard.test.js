@@ -1,5 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, ScrollView } from 'react-native';
 
 import { identify, press } from '../jest/actions';
 import {
@@ -63,6 +63,16 @@ describe('Android’s back button', () => {
 
     expect(screen.getByRole('button', { name: 'Edit: Title' })).toBeOnTheScreen();
   });
+});
+
+test('Next scrolls to a step that has an error', async () => {
+  await renderMyInitiatives({ user: api.users.create() });
+  await openProblemStep();
+  fireEvent(screen.getByLabelText('Problem'), 'layout', { nativeEvent: { layout: { y: 700 } } });
+
+  await press('Next');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 684 });
 });
 
 describe('a new initiative', () => {

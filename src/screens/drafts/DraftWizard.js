@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useDraftStore } from '../../stores/draftStore';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { DraftNotices } from './DraftNotices';
@@ -110,6 +111,7 @@ export function DraftWizard({ title, editor, isNew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollRef = useRef(null);
+  const stepTarget = useScrollTarget(scrollRef);
   const { draft, initiative, editContent } = editor;
   const isStarting = isNew && isAbandoned(draft);
   const steps = useWizardSteps(
@@ -124,6 +126,14 @@ export function DraftWizard({ title, editor, isNew }) {
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step, draft.isConflictCopy]);
+
+  // Under a moderator's remark or large text, the step's error is below the fold.
+  const scrollToStep = useEffectEvent(stepTarget.scrollIntoView);
+  useEffect(() => {
+    if (isErrorVisible) {
+      scrollToStep();
+    }
+  }, [isErrorVisible]);
 
   function handleClosePress() {
     navigation.pop();
@@ -171,12 +181,15 @@ export function DraftWizard({ title, editor, isNew }) {
       {isUnsaved && <Notice tone="error" message={t('drafts.errors.storage')} />}
       <DraftNotices draft={draft} />
       {initiative && <RemarkNotice initiative={initiative} />}
-      {renderStep()}
+      <View onLayout={stepTarget.onLayout} style={styles.step}>
+        {renderStep()}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.SM },
+  step: { gap: SPACING.MD },
   position: { marginTop: SPACING.XS },
 });
