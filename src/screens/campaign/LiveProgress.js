@@ -5,8 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import { useLiveCount } from '../../api/liveCount';
 import { AppText, InitiativeProgress } from '../../components';
-import { RADIUS } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { isOpenForSigning } from '../../utils/initiatives';
 
@@ -17,12 +16,11 @@ function LiveIndicator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
 
   return (
     <View accessible role="img" aria-label={t('campaign.liveLabel')} style={styles.indicator}>
-      {width >= MIN_LABEL_WINDOW_WIDTH && !isLargeText && (
-        <AppText variant="captionStrong" color="success">
+      {width >= MIN_LABEL_WINDOW_WIDTH && (
+        <AppText variant="captionStrong" color="success" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('campaign.live')}
         </AppText>
       )}
