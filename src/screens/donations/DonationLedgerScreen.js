@@ -17,6 +17,7 @@ import {
   Screen,
 } from '../../components';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showRetrySnackbar } from '../../stores/snackbarStore';
 import { formatMoney, formatMonth } from '../../utils/format';
 import { TotalCard } from './TotalCard';
@@ -27,13 +28,14 @@ function MonthRow({ total, maxCents, isExporting, onExport }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const month = formatMonth(`${total.month}-01`);
 
   return (
     <Row style={styles.row}>
       <View accessible style={styles.figures}>
-        <View style={styles.heading}>
-          <AppText variant="bodyStrong" style={styles.month}>
+        <View style={!isLargeText && styles.heading}>
+          <AppText variant="bodyStrong" style={!isLargeText && styles.month}>
             {month}
           </AppText>
           <AppText variant="bodyStrong">{formatMoney(sumMonthCents(total))}</AppText>
@@ -137,7 +139,7 @@ export function DonationLedgerScreen() {
 const styles = StyleSheet.create({
   row: { gap: SPACING.XS, marginRight: -SPACING.MD },
   figures: { flex: 1, gap: SPACING.SM },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.SM },
-  month: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexDirection: 'row', gap: SPACING.SM },
+  month: { flex: 1 },
   spinner: { width: SIZES.TOUCH_TARGET },
 });
