@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZES, SPACING } from '../constants/theme';
+import { MAX_FOOTER_FONT_SCALE, RADIUS, SIZES, SPACING } from '../constants/theme';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -15,6 +18,8 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+  const handleContentSizeChange = useScrollToFocusedInput(scrollRef);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(
     () => ({ transform: [{ translateY: offset.get() }] }),
@@ -43,13 +48,22 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
         <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
       </View>
       {scrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={handleContentSizeChange}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
+        >
           {children}
         </ScrollView>
       ) : (
         children
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.content, styles.footer]}>
+          <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -64,10 +78,12 @@ function SheetPanel({ title, onDismiss, footer, scrollable, children }) {
  */
 export function BottomSheet({ visible, onDismiss, scrollable = true, ...panelProps }) {
   const { colors } = useTheme();
+  // A modal is above every screen, also one that a link or a push opens meanwhile.
+  const isShown = useIsFocused() && visible;
 
   return (
     <Modal
-      visible={visible}
+      visible={isShown}
       onRequestClose={onDismiss}
       animationType="fade"
       transparent
@@ -79,7 +95,10 @@ export function BottomSheet({ visible, onDismiss, scrollable = true, ...panelPro
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <SheetPanel onDismiss={onDismiss} scrollable={scrollable} {...panelProps} />
+        {/* A sheet that a header button opens would otherwise inherit the header's limit. */}
+        <MaxFontScaleContext value={undefined}>
+          <SheetPanel onDismiss={onDismiss} scrollable={scrollable} {...panelProps} />
+        </MaxFontScaleContext>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -98,4 +117,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.XS,
   },
   content: { gap: SPACING.MD, paddingHorizontal: SPACING.LG, paddingBottom: SPACING.LG },
+  contentAboveFooter: { paddingBottom: SPACING.SM },
+  footer: { paddingTop: SPACING.SM },
 });

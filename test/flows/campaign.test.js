@@ -4,7 +4,8 @@ import { Linking } from 'react-native';
 
 import { toRigaDate } from '../../src/utils/dates';
 import { press, renderInitiative } from '../jest/actions';
-import { api, renderApp } from '../jest/renderApp';
+import { api, openUrl, renderApp } from '../jest/renderApp';
+import { waitForSharedFile } from '../jest/sharedFile';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -132,13 +133,54 @@ describe('share sheet', () => {
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(initiative.share_url);
   });
 
-  test('shows why the QR code was not saved', async () => {
-    const exportFile = jest.fn().mockRejectedValue(new Error('download failed'));
-    await openShareSheet({ fileExport: { exportFile } });
+  test('does not cover a screen that a link opens', async () => {
+    await openShareSheet();
+    const item = api.news.create();
+
+    await openUrl(`rosini://news/${item.id}`);
+
+    await screen.findByText(item.body);
+    expect(screen.queryByText('Send the link', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('closes when a link opens another cached initiative', async () => {
+    const otherInitiative = api.initiatives.create({ problem: 'Cita problēma' });
+    await renderInitiative(otherInitiative);
+    await openUrl(`rosini://i/${api.initiatives.create({ problem: 'Pirmā problēma' }).id}`);
+    await screen.findByText('Pirmā problēma');
+    await press('Share');
+
+    await openUrl(`rosini://i/${otherInitiative.id}`);
+
+    await screen.findByText('Cita problēma');
+    expect(screen.queryByText('Send the link')).toBeNull();
+  });
+
+  test('saves the QR code', async () => {
+    const initiative = await openShareSheet();
 
     await press('Save QR code');
 
-    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+    expect((await waitForSharedFile()).text).toBe(`<svg id="${initiative.id}"/>`);
+  });
+
+  test("requests the QR code without the user's token", async () => {
+    await renderInitiative(api.initiatives.create(), { user: api.users.create() });
+    await press('Share');
+
+    await press('Save QR code');
+
+    await waitForSharedFile();
+    expect(api.getRequests('getShareQRCode')[0].token).toBeUndefined();
+  });
+
+  test('shows why the QR code was not saved', async () => {
+    api.refuse('getShareQRCode', { message: 'Server fault' });
+    await openShareSheet();
+
+    await press('Save QR code');
+
+    expect(await screen.findByText('Server fault')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, ScrollView } from 'react-native';
 
 import { identify, press } from '../jest/actions';
 import {
@@ -24,15 +24,55 @@ test('a visitor identifies and continues to the first step', async () => {
   expect(await screen.findByText('Who can make this change?')).toBeOnTheScreen();
 });
 
-test('Android’s back button returns to the previous step', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+describe('Android’s back button', () => {
+  let pressBackButton;
+
+  beforeEach(async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderMyInitiatives({ user: api.users.create() });
+    await openProblemStep();
+    const [, handleBackPress] = addListener.mock.calls[0];
+    pressBackButton = () => act(async () => handleBackPress());
+  });
+
+  test('returns to the previous step', async () => {
+    await pressBackButton();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
+  });
+
+  test.each(['Edit: Addressee', 'Edit: Problem'])(
+    'returns to the preview after "%s"',
+    async (name) => {
+      await continueToPreview();
+      await press(name);
+
+      await pressBackButton();
+
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    },
+  );
+
+  test('stays on the preview during a submission', async () => {
+    api.holdResponses('createInitiative');
+    await continueToPreview();
+    await press('Submit');
+    await screen.findByRole('button', { name: 'Submit', busy: true });
+
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Edit: Title' })).toBeOnTheScreen();
+  });
+});
+
+test('Next scrolls to a step that has an error', async () => {
   await renderMyInitiatives({ user: api.users.create() });
   await openProblemStep();
-  const [, handleBackPress] = addListener.mock.calls[0];
+  fireEvent(screen.getByLabelText('Problem'), 'layout', { nativeEvent: { layout: { y: 700 } } });
 
-  await act(async () => handleBackPress());
+  await press('Next');
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 684 });
 });
 
 describe('a new initiative', () => {

@@ -17,7 +17,8 @@ import {
   Screen,
 } from '../../components';
 import { SIZES, SPACING } from '../../constants/theme';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { showRetrySnackbar } from '../../stores/snackbarStore';
 import { formatMoney, formatMonth } from '../../utils/format';
 import { TotalCard } from './TotalCard';
 
@@ -27,13 +28,14 @@ function MonthRow({ total, maxCents, isExporting, onExport }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const month = formatMonth(`${total.month}-01`);
 
   return (
     <Row style={styles.row}>
       <View accessible style={styles.figures}>
-        <View style={styles.heading}>
-          <AppText variant="bodyStrong" style={styles.month}>
+        <View style={!isLargeText && styles.heading}>
+          <AppText variant="bodyStrong" style={!isLargeText && styles.month}>
             {month}
           </AppText>
           <AppText variant="bodyStrong">{formatMoney(sumMonthCents(total))}</AppText>
@@ -101,11 +103,15 @@ export function DonationLedgerScreen() {
   const ledgerExport = useExportLedger();
   const exportingMonth = ledgerExport.isPending ? ledgerExport.variables : undefined;
 
+  function exportLedger(month) {
+    ledgerExport
+      .mutateAsync(month)
+      .catch((error) => showRetrySnackbar(error, () => exportLedger(month)));
+  }
+
   function handleExport(month) {
     if (!ledgerExport.isPending) {
-      ledgerExport.mutate(month, {
-        onError: () => showSnackbar(t('donations.ledger.exportFailed')),
-      });
+      exportLedger(month);
     }
   }
 

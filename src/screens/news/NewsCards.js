@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Chip, Touchable } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDate } from '../../utils/format';
 import { NewsCover } from './NewsCover';
 
 function NewsHeadline({ item, variant }) {
+  // Subscribes to language changes for `formatDate`.
+  useTranslation();
+
   return (
     <View style={styles.headline}>
       <AppText variant="caption" color="textSecondary">
@@ -47,10 +52,14 @@ export function LeadNewsCard({ item }) {
 /** A news item with a thumbnail. Pressing it opens the item. */
 export const NewsCard = memo(function NewsCard({ item }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card onPress={() => navigation.push('NewsDetail', { newsId: item.id })} style={styles.card}>
-      <NewsCover item={item} isThumbnail />
+    <Card
+      onPress={() => navigation.navigate('NewsDetail', { newsId: item.id })}
+      style={styles.card}
+    >
+      {!isLargeText && <NewsCover item={item} isThumbnail />}
       <NewsHeadline item={item} variant="cardTitle" />
     </Card>
   );
