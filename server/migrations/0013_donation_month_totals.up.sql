@@ -1,6 +1,3 @@
--- Writers lock donations before donation_payments. The same order here avoids a deadlock with a running instance.
-LOCK TABLE donations IN EXCLUSIVE MODE;
-
 -- The succeeded payments of each calendar month in Riga. A trigger maintains it, whatever code writes a payment.
 CREATE TABLE donation_month_totals (
     month_start date PRIMARY KEY,
@@ -37,30 +34,11 @@ CREATE TRIGGER donation_payments_update_month_totals
     AFTER INSERT OR DELETE OR UPDATE OF status, attempted_at ON donation_payments
     FOR EACH ROW EXECUTE FUNCTION update_month_totals();
 
-SELECT count(add_to_month_total(donation_payments, 1)) FROM donation_payments;
-
--- The monthly donations that are active. It has exactly one row.
-CREATE TABLE active_monthly_totals (
-    donation_count bigint NOT NULL,
-    total_cents bigint NOT NULL
-);
-
-CREATE FUNCTION update_active_monthly_totals() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    IF OLD.kind = 'monthly' AND OLD.status = 'succeeded' THEN
-        UPDATE active_monthly_totals SET donation_count = donation_count - 1, total_cents = total_cents - OLD.amount_cents;
-    END IF;
-    IF NEW.kind = 'monthly' AND NEW.status = 'succeeded' THEN
-        UPDATE active_monthly_totals SET donation_count = donation_count + 1, total_cents = total_cents + NEW.amount_cents;
-    END IF;
-    RETURN NULL;
-END
-$$;
-
--- It runs at the commit, so that no transaction waits for another lock while it holds this row.
-CREATE CONSTRAINT TRIGGER donations_update_active_monthly_totals
-    AFTER INSERT OR UPDATE OR DELETE ON donations INITIALLY DEFERRED
-    FOR EACH ROW EXECUTE FUNCTION update_active_monthly_totals();
-
-INSERT INTO active_monthly_totals
-SELECT count(*), coalesce(sum(amount_cents), 0) FROM donations WHERE kind = 'monthly' AND status = 'succeeded';
+INSERT INTO donation_month_totals
+SELECT date_trunc('month', attempted_at AT TIME ZONE 'Europe/Riga')::date AS month_start,
+    count(*),
+    coalesce(sum(amount_cents) FILTER (WHERE kind = 'one_time'), 0),
+    coalesce(sum(amount_cents) FILTER (WHERE kind = 'monthly'), 0)
+FROM donation_payments JOIN donations ON donations.id = donation_payments.donation_id
+WHERE donation_payments.status = 'succeeded'
+GROUP BY month_start;

@@ -4,7 +4,9 @@ ALTER TYPE audit_action ADD VALUE 'rejected';
 -- the event's id, and so its position in the log. It omits the initiative and the remark, which can name the author.
 CREATE FUNCTION audit_deleted_rejection() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO audit_entries (id, action, actor_id, created_at) VALUES (OLD.id, 'rejected', OLD.actor_id, OLD.created_at);
+    -- The deletion of the moderator's account locks that user and then this event, so waiting for it would deadlock.
+    INSERT INTO audit_entries (id, action, actor_id, created_at)
+    VALUES (OLD.id, 'rejected', (SELECT id FROM users WHERE id = OLD.actor_id FOR KEY SHARE SKIP LOCKED), OLD.created_at);
     RETURN NULL;
 END
 $$;
