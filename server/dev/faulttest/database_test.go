@@ -139,6 +139,14 @@ func TestConnect_SetsIdleTransactionTimeout(t *testing.T) {
 	require.Equal(t, "15s", apitest.QueryValue[string](server, "SHOW idle_in_transaction_session_timeout"))
 }
 
+func TestConnect_SetsTCPTimeouts(t *testing.T) {
+	server := apitest.NewStoppedServer(t)
+
+	settingNames := apitest.QueryValue[[]string](server, "SELECT array_agg(name) FROM pg_settings WHERE source = 'session'")
+
+	assert.Subset(t, settingNames, []string{"tcp_keepalives_idle", "tcp_keepalives_interval", "tcp_keepalives_count", "tcp_user_timeout"})
+}
+
 func signInWithDevice(server *apitest.Server) *apitest.Client {
 	client := server.SignInCitizen()
 	client.Put("/me/push-tokens", apitest.JSON{"token": uuid.NewString(), "platform": "ios"}).RequireStatus(http.StatusNoContent)

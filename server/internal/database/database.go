@@ -16,11 +16,7 @@ import (
 	"rosini.lv/server/internal/refusal"
 )
 
-const (
-	connectTimeout = 5 * time.Second
-	// idleTransactionTimeout exceeds the longest wait inside a transaction, which is for the card processor.
-	idleTransactionTimeout = 15 * time.Second
-)
+const connectTimeout = 5 * time.Second
 
 // DB runs each query on a connection of its pool.
 type DB struct {
@@ -45,7 +41,7 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*DB
 	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
 		scanTimesInUTC(connection)
 		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
-		return limitIdleTransactions(ctx, connection)
+		return limitAbandonedSessions(ctx, connection)
 	}
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
@@ -68,13 +64,21 @@ func scanTimesInUTC(connection *pgx.Conn) {
 	})
 }
 
-// limitIdleTransactions makes PostgreSQL release the row locks of an instance that has frozen or lost its host.
-// They would otherwise block signing on every instance until TCP keepalive ends the session, after hours.
-// It keeps a timeout that the operator has set.
-func limitIdleTransactions(ctx context.Context, connection *pgx.Conn) error {
+// limitAbandonedSessions makes PostgreSQL release, after 15 seconds, the row locks of an instance that has frozen or
+// lost its host. They would otherwise block signing on every instance for hours. It keeps what the operator has set.
+//
+// The transaction timeout exceeds the longest wait inside a transaction, which is for the card processor.
+// It does not apply to a batch that has arrived in part, which the TCP settings end.
+func limitAbandonedSessions(ctx context.Context, connection *pgx.Conn) error {
 	_, err := connection.Exec(ctx, `
-		SELECT set_config('idle_in_transaction_session_timeout', $1, false)
-		WHERE current_setting('idle_in_transaction_session_timeout') = '0'`, idleTransactionTimeout.String())
+		SELECT set_config(name, value, false)
+		FROM (VALUES
+			('idle_in_transaction_session_timeout', '15s'),
+			('tcp_keepalives_idle', '5s'), ('tcp_keepalives_interval', '5s'), ('tcp_keepalives_count', '2'),
+			('tcp_user_timeout', '15s')
+		) AS limits (name, value)
+		JOIN pg_settings USING (name)
+		WHERE source = 'default'`)
 	return err
 }
 
