@@ -16,7 +16,7 @@ import (
 const (
 	// pushPageSize is the largest batch that FCM accepts.
 	pushPageSize = 500
-	// emailPageSize lets a page finish within the job timeout at two seconds an e-mail.
+	// emailPageSize lets a page finish within the job timeout at 2 s per e-mail.
 	emailPageSize = 25
 
 	// River works lower numbers first. A single e-mail, for which someone is waiting, has the default of 1.

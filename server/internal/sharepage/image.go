@@ -80,8 +80,8 @@ func renderImage(text summaryText, count string, progress float64) ([]byte, erro
 func composeOverCarmine(mask *image.Alpha) *image.Paletted {
 	palette := make(color.Palette, math.MaxUint8+1)
 	for opacity := range palette {
-		lighten := func(channel uint8) uint8 { return channel + uint8(int(math.MaxUint8-channel)*opacity/math.MaxUint8) }
-		palette[opacity] = color.RGBA{R: lighten(carmineColor.R), G: lighten(carmineColor.G), B: lighten(carmineColor.B), A: math.MaxUint8}
+		lightenChannel := func(channel uint8) uint8 { return channel + uint8(int(math.MaxUint8-channel)*opacity/math.MaxUint8) }
+		palette[opacity] = color.RGBA{R: lightenChannel(carmineColor.R), G: lightenChannel(carmineColor.G), B: lightenChannel(carmineColor.B), A: math.MaxUint8}
 	}
 	return &image.Paletted{Pix: mask.Pix, Stride: mask.Stride, Rect: mask.Rect, Palette: palette}
 }

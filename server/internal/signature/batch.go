@@ -15,8 +15,8 @@ import (
 )
 
 const (
-	// maxBatchSize bounds the time for which one batch holds the initiative's row lock.
-	maxBatchSize = 32
+	// MaxBatchSize bounds the time for which one batch holds the initiative's row lock.
+	MaxBatchSize = 32
 	// batchTimeout exceeds the timeout of a request, so it ends no batch that a signer still waits for.
 	batchTimeout = 15 * time.Second
 )
@@ -87,7 +87,7 @@ func (w *batchWriter) dequeueBatch(initiativeID uuid.UUID) []queuedSignature {
 		delete(w.queues, initiativeID)
 		return nil
 	}
-	batchSize := min(len(queue), maxBatchSize)
+	batchSize := min(len(queue), MaxBatchSize)
 	w.queues[initiativeID] = queue[batchSize:]
 	return queue[:batchSize]
 }
