@@ -19,18 +19,15 @@ func (h *Handlers) addBrowserRoutes(router chi.Router, operations map[operationK
 	h.addEmailBrowserRoutes(router.With(applyDefaultTimeout))
 }
 
-// newBrowserLimitMiddleware enforces the routed operation's rate limit, and the default body limit.
+// newBrowserLimitMiddleware enforces the routed operation's rate limit and body limit.
 func (h *Handlers) newBrowserLimitMiddleware(operations map[operationKey]operation) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			switch {
-			case operations[operationKey{r.Method, getRoutePattern(r)}].isOverRateLimit(w, r):
-				h.writeError(w, r, refusal.ErrRateLimited)
-			case r.ContentLength > defaultMaxBodyBytes:
-				h.writeError(w, r, refusal.ErrTooLarge)
-			default:
-				next.ServeHTTP(w, r)
+			if err := getRoutedOperation(operations, r).checkLimits(w, r); err != nil {
+				h.writeError(w, r, err)
+				return
 			}
+			next.ServeHTTP(w, r)
 		})
 	}
 }

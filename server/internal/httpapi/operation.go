@@ -41,12 +41,27 @@ type operation struct {
 	rateLimiter RateLimiter
 }
 
-func (o operation) isOverRateLimit(w http.ResponseWriter, r *http.Request) bool {
-	return o.rateLimiter != nil && o.rateLimiter(w, r, getCallerKey(r))
+// checkLimits refuses a request that exceeds the rate limit, or that declares too large a body.
+func (o operation) checkLimits(w http.ResponseWriter, r *http.Request) error {
+	if o.rateLimiter != nil && o.rateLimiter(w, r, getCallerKey(r)) {
+		return refusal.ErrRateLimited
+	}
+	if r.ContentLength > o.maxBodyBytes {
+		return refusal.ErrTooLarge
+	}
+	return nil
 }
 
 type operationKey struct {
 	method, path string
+}
+
+// getRoutedOperation returns the default body limit for a route that the document omits, such as a static file.
+func getRoutedOperation(operations map[operationKey]operation, r *http.Request) operation {
+	if routed, isDocumented := operations[operationKey{r.Method, getRoutePattern(r)}]; isDocumented {
+		return routed
+	}
+	return operation{maxBodyBytes: defaultMaxBodyBytes}
 }
 
 func loadOperations(newRateLimiter func(int) RateLimiter) (map[operationKey]operation, error) {
@@ -102,7 +117,7 @@ func getAccessLevel(definition *openapi3.Operation) accessLevel {
 func (h *Handlers) newOperationMiddleware(operations map[operationKey]operation) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			routed := operations[operationKey{r.Method, getRoutePattern(r)}]
+			routed := getRoutedOperation(operations, r)
 			if routed.timeout > defaultTimeoutSeconds*time.Second {
 				extendConnectionDeadlines(w, routed.timeout)
 			}
@@ -132,11 +147,8 @@ func (h *Handlers) checkRequest(w http.ResponseWriter, r *http.Request, routed o
 	if err := h.authorizeRequest(r, routed.access); err != nil {
 		return err
 	}
-	if routed.isOverRateLimit(w, r) {
-		return refusal.ErrRateLimited
-	}
-	if r.ContentLength > routed.maxBodyBytes {
-		return refusal.ErrTooLarge
+	if err := routed.checkLimits(w, r); err != nil {
+		return err
 	}
 	r.Body = http.MaxBytesReader(w, r.Body, routed.maxBodyBytes)
 	return validateRequest(r, routed.route)
