@@ -1,6 +1,7 @@
 package app
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -44,12 +45,9 @@ type Config struct {
 
 // ParseConfig reads the settings from environment, which maps variable names to values.
 func ParseConfig(environment map[string]string) (Config, error) {
-	if err := checkSettingFormats(environment); err != nil {
-		return Config{}, err
-	}
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, err
+		return Config{}, cmp.Or(checkSettingFormats(environment), err)
 	}
 	if config.DatabaseMaxConnections < minimumDatabaseConnections {
 		return Config{}, fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d, expected at least %d",
