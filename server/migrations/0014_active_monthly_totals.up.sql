@@ -6,6 +6,10 @@ CREATE TABLE active_monthly_totals (
 
 CREATE FUNCTION update_active_monthly_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+    -- A renewal updates the donation, but changes no total.
+    IF (OLD.kind, OLD.status, OLD.amount_cents) = (NEW.kind, NEW.status, NEW.amount_cents) THEN
+        RETURN NULL;
+    END IF;
     IF OLD.kind = 'monthly' AND OLD.status = 'succeeded' THEN
         UPDATE active_monthly_totals SET donation_count = donation_count - 1, total_cents = total_cents - OLD.amount_cents;
     END IF;
