@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rosini.lv/server/dev/apitest"
+	"rosini.lv/server/dev/faulttest"
 	"rosini.lv/server/dev/fixtures"
 )
 
@@ -20,18 +21,13 @@ const concurrentSignerCount = 200
 
 // signConcurrently returns the number of responses with each status code.
 func signConcurrently(signers []*apitest.Client, initiativeID uuid.UUID) map[int]int {
-	statusCodes := make([]int, len(signers))
+	responses := make([]apitest.Response, len(signers))
 	var group sync.WaitGroup
 	for index, signer := range signers {
-		group.Go(func() { statusCodes[index] = signer.SignInitiative(initiativeID).StatusCode })
+		group.Go(func() { responses[index] = signer.SignInitiative(initiativeID) })
 	}
 	group.Wait()
-
-	responseCounts := map[int]int{}
-	for _, statusCode := range statusCodes {
-		responseCounts[statusCode]++
-	}
-	return responseCounts
+	return faulttest.CountStatusCodes(responses)
 }
 
 func TestCreateSignature_TwentyRequestsOfOnePersonCountOnce(t *testing.T) {
@@ -92,6 +88,24 @@ func TestCreateSignature_ListAnswersWhileSignersWaitForLock(t *testing.T) {
 	}
 
 	assert.Equal(t, map[int]int{http.StatusCreated: concurrentSignerCount}, commitUpdate())
+}
+
+// Unlike signatures, withdrawals share no connection, so only the locking slots keep them from taking the pool.
+func TestWithdrawSignature_ListAnswersWhileWithdrawalsWaitForLock(t *testing.T) {
+	server := apitest.NewServer(t)
+	initiativeID := server.CreateInitiative(fixtures.Initiative{})
+	commitUpdate := signBehindUpdate(t, server, "SELECT FROM initiatives FOR UPDATE", server.SignInCitizens(1))
+	var withdrawals sync.WaitGroup
+	for _, signer := range server.SignInCitizens(20) {
+		withdrawals.Go(func() { signer.Delete("/me/signatures/" + initiativeID.String()) })
+	}
+
+	for range 20 {
+		assert.Equal(t, http.StatusOK, server.NewVisitor().Get("/initiatives").StatusCode)
+	}
+
+	commitUpdate()
+	withdrawals.Wait()
 }
 
 func TestCreateSignature_RefusesSignerWhoWaitedWhileInitiativeClosed(t *testing.T) {
