@@ -104,6 +104,27 @@ test('empty audit log', async ({ app, capture, t }) => {
   await capture('state-audit-log-empty');
 });
 
+test('rejection of a deleted initiative', async ({ app, capture, server, t }) => {
+  await app.signIn(MODERATOR);
+  await server.query(`
+    INSERT INTO audit_entries (action, actor_id, created_at)
+    SELECT 'rejected', id, now() FROM users WHERE role = 'moderator'`);
+  await app.open('/moderation');
+  await app.press(t('moderation.tools.auditLog'));
+  await expect(app.getText(t('moderation.auditLog.actions.rejected'))).toBeVisible();
+  await capture('state-audit-log-deleted-initiative');
+});
+
+test('crash screen', async ({ app, capture, page, server, t }) => {
+  // React cannot render an object as a title.
+  await page.route(`${server.url}/news/${UNKNOWN_ID}`, (route) =>
+    route.fulfill({ json: { title: {}, body: '' } }),
+  );
+  await app.open(`/news/${UNKNOWN_ID}`);
+  await expect(app.getText(t('states.crashTitle'))).toBeVisible();
+  await capture('state-crash');
+});
+
 test('moderation search without results', async ({ app, capture, t }) => {
   await app.signIn(MODERATOR);
   await app.open('/moderation');
